@@ -1,0 +1,60 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  'expo.*',
+  '@expo.*',
+  '@shopify',
+  'standard-navigation',
+  'sonner-native',
+  'supercluster',
+  'kdbush',
+  'd3-.*',
+  'internmap',
+].map((pattern) => pattern.replaceAll('.*', '[^/]*'));
+
+const transformIgnorePatterns = [
+  `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+  '/node_modules/react-native-(reanimated|worklets)/plugin/',
+  '/node_modules/@react-native/babel-preset/',
+];
+
+/** jest-expo replaces `fetch` with a stub, so code without React Native runs in plain Node. */
+function createNodeProject(displayName, testMatch) {
+  return {
+    displayName,
+    testMatch,
+    testEnvironment: 'node',
+    testPathIgnorePatterns: ['\\.platform\\.test\\.'],
+    transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+    transformIgnorePatterns,
+  };
+}
+
+function createPhoneProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    testMatch,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    moduleNameMapper: {
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup-phone.js'],
+    transformIgnorePatterns,
+  };
+}
+
+const PLATFORM_TESTS = '<rootDir>/tests/**/*.platform.test.{ts,tsx}';
+
+module.exports = {
+  testTimeout: 180_000,
+  projects: [
+    createNodeProject('node', ['<rootDir>/tests/{domain,data,scripts}/**/*.test.ts']),
+    createPhoneProject('ios', [
+      '<rootDir>/tests/{features,acceptance}/**/*.test.{ts,tsx}',
+      PLATFORM_TESTS,
+    ]),
+    createPhoneProject('android', [PLATFORM_TESTS]),
+  ],
+};
