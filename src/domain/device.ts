@@ -1,3 +1,5 @@
+import type { Preferences } from './preferences';
+
 export type Unsubscribe = () => void;
 
 export interface Clock {
@@ -16,6 +18,11 @@ export interface Haptics {
 export interface KeepAwake {
   /** Keeps the screen on until the returned function is called. */
   acquireWakeLock(): () => void;
+}
+
+export interface SystemAppearance {
+  /** Applies `appearance` to what the system draws for the app, such as the keyboard. */
+  setAppearance(appearance: Preferences['appearance']): void;
 }
 
 export interface SystemSettings {
