@@ -1,0 +1,26 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { usePreference } from './preferences-provider';
+import { useDependencies } from '../dependencies/dependencies-context';
+import { DARK_THEME, LIGHT_THEME, ThemeContext } from '../ui/theme';
+
+/** Provides the theme that the appearance preference selects. */
+export function AppearanceProvider({ children }: { children: ReactNode }): ReactNode {
+  const { systemAppearance } = useDependencies();
+  const [appearance] = usePreference('appearance');
+  const systemColorScheme = useColorScheme();
+  const isDark = (appearance === 'system' ? systemColorScheme : appearance) === 'dark';
+
+  useEffect(() => {
+    systemAppearance.setAppearance(appearance);
+  }, [appearance, systemAppearance]);
+
+  return (
+    <ThemeContext value={isDark ? DARK_THEME : LIGHT_THEME}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      {children}
+    </ThemeContext>
+  );
+}

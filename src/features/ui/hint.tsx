@@ -1,0 +1,34 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Icon } from './icon';
+import { Text } from './text';
+import type { ColorToken } from './theme';
+
+interface HintProps {
+  icon?: LucideIcon;
+  color?: ColorToken;
+  style?: StyleProp<ViewStyle>;
+  children: string;
+}
+
+/** One line of advice with a leading icon. */
+export function Hint({
+  icon = Info,
+  color = 'textSecondary',
+  style,
+  children,
+}: HintProps): ReactNode {
+  return (
+    <View style={[styles.hint, style]}>
+      <Icon icon={icon} size={18} color={color} />
+      <Text variant="detail" color={color}>
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { flexDirection: 'row', gap: 8 } });
