@@ -1,0 +1,41 @@
+import { createMagneticHeadingReader } from './simulated-magnetometer';
+import type { SimulatorStore } from './simulator-store';
+import { calculateAngleDifferenceDeg, normaliseAngleDeg } from '../src/domain/angle';
+import type { CompassSource } from '../src/domain/compass';
+
+const READING_INTERVAL_MS = 200;
+const MIN_HEADING_CHANGE_DEG = 2;
+
+/**
+ * Modelled on Android's heading watch: 5 Hz and only after a change, inaccurate on its first
+ * reading, reversed past upright, and silent if it started without location permission.
+ */
+export function createSimulatedCompassSource(simulatorStore: SimulatorStore): CompassSource {
+  return {
+    watchCompass(listener) {
+      const hadPermission = simulatorStore.getState().locationPermission === 'granted';
+      const readMagneticHeadingDeg = createMagneticHeadingReader(simulatorStore, new Date());
+      let previous: { magneticHeadingDeg: number; isAccurate: boolean } | null = null;
+
+      const timer = setInterval(() => {
+        const { compass, pitchDeg } = simulatorStore.getState();
+        if (!hadPermission || compass === 'absent') return;
+
+        const reversalDeg = pitchDeg > 90 ? 180 : 0;
+        const magneticHeadingDeg = normaliseAngleDeg(readMagneticHeadingDeg() + reversalDeg);
+        const isAccurate = previous !== null && compass === 'accurate';
+        if (previous?.isAccurate === isAccurate) {
+          const changeDeg = calculateAngleDifferenceDeg(
+            previous.magneticHeadingDeg,
+            magneticHeadingDeg,
+          );
+          if (Math.abs(changeDeg) <= MIN_HEADING_CHANGE_DEG) return;
+        }
+        previous = { magneticHeadingDeg, isAccurate };
+        listener(previous);
+      }, READING_INTERVAL_MS);
+
+      return () => clearInterval(timer);
+    },
+  };
+}
