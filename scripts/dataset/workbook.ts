@@ -1,0 +1,38 @@
+import readExcelFile from 'read-excel-file/node';
+
+export interface Sheet {
+  name: string;
+  /** Cell text with normalised spaces. A blank cell is "" and a date cell is YYYY-MM-DD. */
+  rows: string[][];
+}
+
+/** Folds a sheet name, header or code for comparison: "Site Id" and "site_id" give one key. */
+export function createLabelKey(label: string): string {
+  return label.toLowerCase().replace(/[^a-z0-9]/g, '');
+}
+
+function convertCellToText(cell: unknown): string {
+  if (cell instanceof Date) return cell.toISOString().slice(0, 10);
+  return String(cell ?? '')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+export async function readWorkbook(workbookPath: string): Promise<Sheet[]> {
+  const sheets = await readExcelFile(workbookPath).catch((error: Error) => {
+    throw new Error(`Cannot read "${workbookPath}" as an .xlsx workbook: ${error.message}`);
+  });
+  return sheets.map(({ sheet, data }) => ({
+    name: sheet,
+    rows: data.map((cells) => cells.map(convertCellToText)),
+  }));
+}
+
+export function getSheet(workbook: readonly Sheet[], sheetName: string): Sheet {
+  const sheet = workbook.find(({ name }) => createLabelKey(name) === createLabelKey(sheetName));
+  if (!sheet) {
+    const sheetNames = workbook.map(({ name }) => `"${name}"`).join(', ');
+    throw new Error(`Sheet "${sheetName}" is missing; the workbook has ${sheetNames}`);
+  }
+  return sheet;
+}
