@@ -4,7 +4,7 @@ import type { SqlDatabase, SqlValue } from '../../src/data/sql-database';
 
 export interface SqlJsDatabase extends SqlDatabase {
   closeAsync(): Promise<void>;
-  /** Returns the database file. sql.js reopens the connection, which turns foreign keys off. */
+  /** Returns the database file, which `createSqlJsDatabase` opens to simulate a restart. */
   exportBytes(): Uint8Array;
 }
 
@@ -46,7 +46,14 @@ export async function createSqlJsDatabase(bytes?: Uint8Array): Promise<SqlJsData
     },
 
     closeAsync: async () => connection.close(),
-    exportBytes: () => connection.export(),
+
+    // sql.js reopens the connection to export it, which resets `PRAGMA foreign_keys`.
+    exportBytes() {
+      const foreignKeys = connection.exec('PRAGMA foreign_keys')[0]?.values[0]?.[0];
+      const exportedBytes = connection.export();
+      connection.exec(`PRAGMA foreign_keys = ${foreignKeys}`);
+      return exportedBytes;
+    },
   };
   return database;
 }
