@@ -1,7 +1,7 @@
 import { readEditionDate } from './edition-date';
 import { readLicenceRow, type LicenceRow } from './licence-row';
 import { SHEET_LAYOUTS } from './sheet-layouts';
-import { createShortName } from './short-name';
+import { addShortNames } from './short-name';
 import { readTable } from './table';
 import { getSheet, type Sheet } from './workbook';
 import { DATASET_SCHEMA_VERSION, parseDataset, type Dataset } from '../../src/domain/dataset';
@@ -57,11 +57,11 @@ function createTransmitterSortKey({ siteId, type, frequencyValue, id }: Transmit
   return `${siteId} ${type} ${frequencyValue.toFixed(3).padStart(8, '0')} ${id}`;
 }
 
-function createSite(
+function createUnnamedSite(
   { id, officialName, latitude, longitude, state }: LicenceRow['site'],
   allTransmitters: readonly Transmitter[],
   publishedAt: string,
-): Site {
+): Omit<Site, 'name'> & LicenceRow['site'] {
   const transmitters = allTransmitters.filter(({ siteId }) => siteId === id);
   const areasServed = [
     ...new Set(transmitters.flatMap(({ areaServed }) => areaServed ?? [])),
@@ -69,7 +69,6 @@ function createSite(
   return {
     id,
     source: 'official',
-    name: createShortName(officialName, areasServed),
     officialName,
     latitude,
     longitude,
@@ -89,7 +88,7 @@ export function createDataset(workbook: readonly Sheet[], asOfDate: string): Dat
   );
   const transmitters = deduplicateRecords(rows, (row) => row.transmitter);
   const sites = deduplicateRecords(rows, (row) => row.site).map((site) =>
-    createSite(site, transmitters, publishedAt),
+    createUnnamedSite(site, transmitters, publishedAt),
   );
   return parseDataset({
     schemaVersion: DATASET_SCHEMA_VERSION,
@@ -99,7 +98,7 @@ export function createDataset(workbook: readonly Sheet[], asOfDate: string): Dat
       siteCount: sites.length,
       transmitterCount: transmitters.length,
     },
-    sites: sortByKey(sites, ({ id }) => id),
+    sites: addShortNames(sortByKey(sites, ({ id }) => id)),
     transmitters: sortByKey(transmitters, createTransmitterSortKey),
   });
 }

@@ -1,8 +1,73 @@
-import { convertToTitleCase } from '../../src/domain/place-name';
+import { parseOfficialName, type OfficialNameParts } from './official-name';
+import { calculateDistanceKm, type Coordinates } from '../../src/domain/geodesy';
+import { describeAreaServed } from '../../src/domain/regulator-codes';
 
-const TRAILING_LOCALITY = /(?:^| )([A-Z][A-Z' -]+)$/;
+interface UnnamedSite extends Coordinates {
+  officialName: string;
+  licenceArea: string | null;
+}
 
-export function createShortName(officialName: string, areasServed: readonly string[]): string {
-  const locality = TRAILING_LOCALITY.exec(officialName)?.[1];
-  return locality ? convertToTitleCase(locality) : (areasServed[0] ?? officialName);
+type ParsedSite = UnnamedSite & OfficialNameParts;
+
+/** A mast that is nearer than this to its locality is named without its offset. */
+const MINIMUM_OFFSET_KM = 10;
+/** A longer reference point is a landmark joined to a district: "MOUNT MARSH MULGA DOWNS". */
+const MAXIMUM_TOWN_WORD_COUNT = 2;
+/** Masts of one locality within this distance stand on the same summit. */
+const SUMMIT_RADIUS_KM = 0.3;
+/** Captures the mine, without its base station or pit, from a site's only area served. */
+const MINE_AREA = /^(?:RBS\d+ )?([^,]+?) Min(?:e|esite|ing)\b[^,]*$/i;
+
+function findOffsetName({ locality, offset }: ParsedSite): string | null {
+  if (locality === null || offset === null || offset.distanceKm < MINIMUM_OFFSET_KM) return null;
+  return `${Math.round(offset.distanceKm)} km ${offset.direction} of ${locality}`;
+}
+
+/** A mine's locality is often a distant town, which misleads unless it comes with an offset. */
+function findMineName(site: ParsedSite): string | null {
+  const mine = MINE_AREA.exec(site.licenceArea ?? '')?.[1];
+  const localityWords = site.locality?.split(' ') ?? [];
+  const hasTownOffset =
+    findOffsetName(site) !== null && localityWords.length <= MAXIMUM_TOWN_WORD_COUNT;
+  if (mine === undefined || hasTownOffset || localityWords.at(-1) === 'Mine') return null;
+  return describeAreaServed(`${mine} Mine`);
+}
+
+/** Often only one of a summit's masts has the mountain in its address. */
+function findSummitName(site: ParsedSite, mountainSites: readonly ParsedSite[]): string | null {
+  const neighbour = mountainSites.find(
+    (candidate) =>
+      candidate.locality === site.locality &&
+      calculateDistanceKm(site, candidate) <= SUMMIT_RADIUS_KM,
+  );
+  return site.mountain ?? neighbour?.mountain ?? null;
+}
+
+function getLocalityName({ locality, licenceArea, officialName }: ParsedSite): string {
+  // The area served distinguishes a typing error ("Bombala Bombala") from a name like Wagga Wagga.
+  const isRepeated = locality === `${licenceArea} ${licenceArea}`;
+  return locality === null || isRepeated
+    ? describeAreaServed(licenceArea ?? officialName)
+    : locality;
+}
+
+function parseSite(site: UnnamedSite): ParsedSite {
+  return { ...site, ...parseOfficialName(site.officialName) };
+}
+
+function createShortName(site: ParsedSite, mountainSites: readonly ParsedSite[]): string {
+  return (
+    findMineName(site) ??
+    findSummitName(site, mountainSites) ??
+    findOffsetName(site) ??
+    getLocalityName(site)
+  );
+}
+
+/** Adds the short `name` that locals use. Where two neighbours name a summit, the first wins. */
+export function addShortNames<Value extends UnnamedSite>(
+  sites: readonly Value[],
+): (Value & { name: string })[] {
+  const mountainSites = sites.map(parseSite).filter(({ mountain }) => mountain !== null);
+  return sites.map((site) => ({ ...site, name: createShortName(parseSite(site), mountainSites) }));
 }

@@ -1,0 +1,63 @@
+import { convertToTitleCase } from '../../src/domain/place-name';
+
+/** The parts of "<owner> <structure> <address> <LOCALITY>" that can name a site. */
+export interface OfficialNameParts {
+  locality: string | null;
+  /** The mountain that the address puts the mast on. */
+  mountain: string | null;
+  /** The position of the mast relative to `locality`. */
+  offset: { distanceKm: number; direction: string } | null;
+}
+
+/** Upper-case words at the end, which may include numbers after the first: "BROCKMAN 4 MINE". */
+const LOCALITY = /(?<=^|[ ,])(?:Mc|Mac)?[A-Z][A-Z'.-]+(?: (?:Mc|Mac)?[A-Z\d'.()&/-]+)*$/;
+/** Upper-case words that end the address: road types, organisations and equipment. */
+const ADDRESS_SUFFIX =
+  /^.*\b(?:RD|HWY|AVE|BRACS|CAAMA|CFA|CFS|CMTS|FM|RBS|RIBS|RSL|RT|SES|TAFE|TV)[\d -]* (?=[A-Z])/;
+const OFFSET =
+  /(\d+(?:\.\d+)?) ?kms? ([NSEW]{1,3}|(?:(?:north|south|east|west)[ -]?){1,3}) (?:(?:of|from) )?/gi;
+const MOUNTAIN = /\bMount (?:St )?[A-Z][A-Za-z'-]+/g;
+/** Before "Mount X", these words make it a reference point or part of a road's name. */
+const REFERENCE_PREFIX = /(?:\b(?:of|from|near|lower|cnr|and)|[&-]) ?$/i;
+/** After "Mount X", these words make it a road or an establishment named after the mountain. */
+const NAMESAKE_SUFFIX =
+  /^ (?:\w+ (?:Mine|Minesite|Operations?)|Rd|Road|St|Street|Dr|Drv|Drive|Ave|Avenue|Hwy|Highway|Lane|Way|Track|Mines?|Minesite|Mining|Pit|Village|Camp|Station|Homestead|Community|Hospital|School|Shire|Council|Cemetery|Golf)\b/i;
+
+function findMountain(address: string): string | null {
+  const match = [...address.matchAll(MOUNTAIN)].find(
+    ({ 0: name, index }) =>
+      !REFERENCE_PREFIX.test(address.slice(0, index)) &&
+      !NAMESAKE_SUFFIX.test(address.slice(index + name.length)),
+  );
+  return match?.[0] ?? null;
+}
+
+function abbreviateDirection(direction: string): string {
+  return direction
+    .replace(/(north|south|east|west)[ -]?/gi, (word) => word.charAt(0))
+    .toUpperCase();
+}
+
+function formatLocality(locality: string): string {
+  return convertToTitleCase(locality.replace(/\bMTN\b/, 'MOUNTAIN').replace(/\bDEP\b/, 'DEPOSIT'));
+}
+
+export function parseOfficialName(officialName: string): OfficialNameParts {
+  // One spelling of offsets also keeps the compass point in "15km NE HAY" out of the locality.
+  const text = officialName
+    .replace(/[`’]/g, "'")
+    .replace(
+      OFFSET,
+      (_match, distanceKm: string, direction: string) =>
+        `${distanceKm} km ${abbreviateDirection(direction)} of `,
+    );
+  const locality = (LOCALITY.exec(text)?.[0] ?? '').replace(ADDRESS_SUFFIX, '');
+  const address = text.slice(0, text.length - locality.length);
+  const [, distanceKm, direction] = /([\d.]+) km ([NSEW]+) of $/.exec(address) ?? [];
+  return {
+    locality: formatLocality(locality) || null,
+    // A locality gives a mountain's whole name, whereas an address does not mark where it ends.
+    mountain: locality.startsWith('MOUNT ') ? null : findMountain(address),
+    offset: direction === undefined ? null : { distanceKm: Number(distanceKm), direction },
+  };
+}
