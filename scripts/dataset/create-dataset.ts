@@ -3,7 +3,7 @@ import { readLicenceRow, type LicenceRow } from './licence-row';
 import { SHEET_LAYOUTS } from './sheet-layouts';
 import { addShortNames } from './short-name';
 import { readTable } from './table';
-import { getSheet, type Sheet } from './workbook';
+import { createLabelKey, getSheet, type Sheet } from './workbook';
 import { DATASET_SCHEMA_VERSION, parseDataset, type Dataset } from '../../src/domain/dataset';
 import type { Site, Transmitter } from '../../src/domain/site';
 
@@ -57,22 +57,26 @@ function createTransmitterSortKey({ siteId, type, frequencyValue, id }: Transmit
   return `${siteId} ${type} ${frequencyValue.toFixed(3).padStart(8, '0')} ${id}`;
 }
 
+/** Lists each area once, ignoring differences of letter case and punctuation. */
+function joinAreasServed(transmitters: readonly Transmitter[]): string | null {
+  const areas = transmitters.flatMap(({ areaServed }) => areaServed ?? []).sort();
+  const areasByKey = new Map(areas.map((area) => [createLabelKey(area), area]));
+  return [...areasByKey.values()].join(', ') || null;
+}
+
 function createUnnamedSite(
   { id, officialName, latitude, longitude, state }: LicenceRow['site'],
   allTransmitters: readonly Transmitter[],
   publishedAt: string,
 ): Omit<Site, 'name'> & LicenceRow['site'] {
   const transmitters = allTransmitters.filter(({ siteId }) => siteId === id);
-  const areasServed = [
-    ...new Set(transmitters.flatMap(({ areaServed }) => areaServed ?? [])),
-  ].sort();
   return {
     id,
     source: 'official',
     officialName,
     latitude,
     longitude,
-    licenceArea: areasServed.join(', ') || null,
+    licenceArea: joinAreasServed(transmitters),
     state,
     createdAt: publishedAt,
     updatedAt: publishedAt,

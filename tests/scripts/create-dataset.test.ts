@@ -67,6 +67,11 @@ test.each([
   expect(transmitter !== undefined).toBe(expected);
 });
 
+test('a site lists an area once when its letter case varies', async () => {
+  const { sites } = await buildDataset(createSheets({ FM: [{ 'Area Served': 'TESTVILLE' }] }));
+  expect(sites[0].licenceArea).toBe('Testville');
+});
+
 test('a transmitter keeps its id when its status and power change', async () => {
   const original = await buildTransmitter('FM', {});
   const revised = await buildTransmitter('FM', { Status: 'Expired', 'Maximum ERP (W)': 10 });
