@@ -19,7 +19,13 @@ export function createSimulatedCompassSource(simulatorStore: SimulatorStore): Co
 
       const timer = setInterval(() => {
         const { compass, pitchDeg } = simulatorStore.getState();
-        if (!hadPermission || compass === 'absent') return;
+        if (!hadPermission) return;
+        if (compass === 'absent') {
+          // Removing the compass from a running simulator is reported as a failed watch.
+          if (previous !== null) listener(null);
+          previous = null;
+          return;
+        }
 
         const reversalDeg = pitchDeg > 90 ? 180 : 0;
         const magneticHeadingDeg = normaliseAngleDeg(readMagneticHeadingDeg() + reversalDeg);

@@ -43,17 +43,21 @@ const ROTATION_SENSOR_TIMEOUT_MS = 500;
 const COMPASS_TIMEOUT_MS = 2000;
 const THROTTLE_INTERVAL_MS = 100;
 
-function selectMode(state: TrackingState, input: TrackingInput): TrackingMode {
+function selectMode(
+  previousMode: TrackingMode,
+  elapsedMs: number,
+  input: TrackingInput,
+): TrackingMode {
   'worklet';
   if (input.attitude !== null) {
-    const wasUsable = state.mode !== 'unusable-pose';
+    const wasUsable = previousMode !== 'unusable-pose';
     return isPoseUsable(input.attitude, input.axis, wasUsable)
       ? 'rotation-sensor'
       : 'unusable-pose';
   }
   const hasFallback = input.axis === 'forward' && input.fallbackHeadingDeg !== null;
-  if (hasFallback && state.elapsedMs >= ROTATION_SENSOR_TIMEOUT_MS) return 'fallback-compass';
-  return state.elapsedMs >= COMPASS_TIMEOUT_MS ? 'unavailable' : 'waiting';
+  if (hasFallback && elapsedMs >= ROTATION_SENSOR_TIMEOUT_MS) return 'fallback-compass';
+  return elapsedMs >= COMPASS_TIMEOUT_MS ? 'unavailable' : 'waiting';
 }
 
 function readMagneticHeadingDeg(mode: TrackingMode, input: TrackingInput): number | null {
@@ -70,8 +74,8 @@ function readMagneticHeadingDeg(mode: TrackingMode, input: TrackingInput): numbe
  */
 export function advanceTracking(state: TrackingState, input: TrackingInput): TrackingState {
   'worklet';
-  const mode = selectMode(state, input);
   const elapsedMs = state.elapsedMs + input.frameDurationMs;
+  const mode = selectMode(state.mode, elapsedMs, input);
 
   const magneticHeadingDeg = readMagneticHeadingDeg(mode, input);
   let filter: HeadingFilter | null = null;

@@ -1,0 +1,47 @@
+import { createAttitude } from '../../dev/simulated-heading-sensor';
+import { advanceTracking, INITIAL_TRACKING_STATE } from '../../src/domain/heading-tracking';
+
+const SILENT_INPUT = {
+  axis: 'forward',
+  attitude: null,
+  fallbackHeadingDeg: null,
+  declinationDeg: 0,
+  frameDurationMs: 10,
+};
+
+function simulateFrames(frameCount, getInput) {
+  let state = INITIAL_TRACKING_STATE;
+  return Array.from({ length: frameCount }, (_, index) => {
+    state = advanceTracking(state, { ...SILENT_INPUT, ...getInput(index) });
+    return state;
+  });
+}
+
+test('magnetic 0.5° with declination −1.5° is 359° true (expo/expo#19071)', () => {
+  const [state] = simulateFrames(1, () => ({
+    attitude: createAttitude(0.5, 0),
+    declinationDeg: -1.5,
+  }));
+  expect(state.filter.headingDeg).toBeCloseTo(359, 6);
+});
+
+test('prefers the rotation sensor to the compass watch', () => {
+  const states = simulateFrames(100, () => ({
+    attitude: createAttitude(90, 91),
+    fallbackHeadingDeg: 270,
+  }));
+  expect(states.at(-1).filter.headingDeg).toBeCloseTo(90, 6);
+});
+
+test('waits 500 ms for the rotation sensor before it uses the compass watch', () => {
+  const states = simulateFrames(100, () => ({ fallbackHeadingDeg: 270 }));
+  expect(states.find(({ mode }) => mode !== 'waiting')).toMatchObject({
+    mode: 'fallback-compass',
+    elapsedMs: 500,
+  });
+});
+
+test('the throttled heading takes 10 values in a second of turning', () => {
+  const states = simulateFrames(100, (index) => ({ attitude: createAttitude(index, 0) }));
+  expect(new Set(states.map((state) => state.throttledHeadingDeg)).size).toBe(10);
+});
