@@ -3,7 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 import { description, version } from './package.json';
 
 const APPLICATION_ID = 'au.cooee.antenna';
-const BRAND_BACKGROUND_COLOUR = '#12312A';
+const BRAND_BACKGROUND_COLOR = '#12312A';
 
 /** Release builds block cleartext traffic, so any other scheme would fail every data update. */
 function assertHttpsDatasetUrl(datasetUrl: string): void {
@@ -39,6 +39,8 @@ export default function createAppConfig(): ExpoConfig {
       // iPad multitasking overrides the portrait lock.
       supportsTablet: false,
       requireFullScreen: true,
+      // Expo's `portrait` also allows upside down, which would reverse the arrow.
+      infoPlist: { UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'] },
       config: { usesNonExemptEncryption: false },
     },
     android: {
@@ -46,7 +48,7 @@ export default function createAppConfig(): ExpoConfig {
       adaptiveIcon: {
         foregroundImage: './assets/icons/android-foreground.png',
         monochromeImage: './assets/icons/android-monochrome.png',
-        backgroundColor: BRAND_BACKGROUND_COLOUR,
+        backgroundColor: BRAND_BACKGROUND_COLOR,
       },
       // A custom site may be the user's home, so the database is excluded from cloud backup.
       allowBackup: false,
@@ -64,7 +66,7 @@ export default function createAppConfig(): ExpoConfig {
           image: './assets/icons/splash.png',
           // The diameter in dp of the circle to which Android clips a splash icon.
           imageWidth: 192,
-          backgroundColor: BRAND_BACKGROUND_COLOUR,
+          backgroundColor: BRAND_BACKGROUND_COLOR,
         },
       ],
       [
