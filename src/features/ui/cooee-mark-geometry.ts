@@ -3,8 +3,8 @@
  * centred on its tip. The origin is the mark's centre, and y increases downwards.
  */
 
-/** The mark, including its strokes, fits inside a circle of this diameter. */
-export const MARK_DIAMETER = 108;
+/** The mark, including its strokes and a clear margin, fits inside a circle of this diameter. */
+export const MARK_DIAMETER = 118;
 
 /** The side of the square app icon around the mark. */
 export const TILE_SIZE = 128;
