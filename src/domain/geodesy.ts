@@ -1,4 +1,5 @@
 import { normaliseAngleDeg } from './angle';
+import { RADIANS_PER_DEGREE } from './radians';
 
 export interface Coordinates {
   latitude: number;
@@ -6,7 +7,6 @@ export interface Coordinates {
 }
 
 const EARTH_RADIUS_KM = 6371;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export const KM_PER_DEGREE_OF_LATITUDE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 

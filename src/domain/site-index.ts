@@ -7,14 +7,20 @@ export interface IndexedSite extends Site {
   /** In primary order. */
   types: TransmitterType[];
   hasTemporaryLicence: boolean;
+  /** Whether another site has the same `nameKey`. */
+  isNameShared: boolean;
   /** The search key of `name`. */
   nameKey: string;
+  /** The search keys of the names, area and call signs, joined by spaces, which no key contains. */
+  searchKey: string;
 }
 
 export interface SiteIndex {
   /** Sorted by name. */
   sites: IndexedSite[];
   siteById: Map<string, IndexedSite>;
+  /** The official sites that carry TV. */
+  tvSites: IndexedSite[];
 }
 
 function groupBySiteId(transmitters: readonly Transmitter[]): Map<string, Transmitter[]> {
@@ -29,12 +35,22 @@ function groupBySiteId(transmitters: readonly Transmitter[]): Map<string, Transm
 
 function indexSite(site: Site, transmitters: Transmitter[]): IndexedSite {
   const presentTypes = transmitters.map((transmitter) => transmitter.type);
+  const nameKey = createSearchKey(site.name);
+  const otherKeys = [
+    site.officialName,
+    site.licenceArea,
+    ...transmitters.map(({ callSign }) => callSign),
+  ]
+    .filter((text) => text !== null)
+    .map(createSearchKey);
   return {
     ...site,
     transmitters,
     types: TRANSMITTER_TYPES.filter((type) => presentTypes.includes(type)),
     hasTemporaryLicence: transmitters.some((transmitter) => transmitter.temporary),
-    nameKey: createSearchKey(site.name),
+    isNameShared: false,
+    nameKey,
+    searchKey: [nameKey, ...otherKeys].join(' '),
   };
 }
 
@@ -51,5 +67,16 @@ export function buildSiteIndex(
   const indexedSites = sites
     .map((site) => indexSite(site, transmittersBySiteId.get(site.id) ?? []))
     .sort(compareByName);
-  return { sites: indexedSites, siteById: new Map(indexedSites.map((site) => [site.id, site])) };
+  indexedSites.forEach((site, index) => {
+    site.isNameShared =
+      site.nameKey === indexedSites[index - 1]?.nameKey ||
+      site.nameKey === indexedSites[index + 1]?.nameKey;
+  });
+  return {
+    sites: indexedSites,
+    siteById: new Map(indexedSites.map((site) => [site.id, site])),
+    tvSites: indexedSites.filter(
+      (site) => site.source === 'official' && site.types.includes('DTV'),
+    ),
+  };
 }
