@@ -1,0 +1,133 @@
+import { calculateAngleDifferenceDeg } from './angle';
+import { calculateBearingDeg, calculateDistanceKm, type Coordinates } from './geodesy';
+import type { Transmitter } from './site';
+import { findSitesWithinRadius, type SiteDistance } from './site-distance';
+import type { IndexedSite, SiteIndex } from './site-index';
+import { calculateSignalScoreDb, getSignalGrade, type SignalGrade } from './tv-signal';
+
+export const CO_LOCATION_RADIUS_KM = 3;
+const CO_LOCATION_ANGLE_DEG = 15;
+const MAX_RANGE_KM = 150;
+const MAX_RECOMMENDATION_COUNT = 3;
+const MIN_BROADCASTER_COUNT = 3;
+const FEW_BROADCASTERS_PENALTY_DB = 10;
+
+interface TvCandidate extends SiteDistance {
+  bearingDeg: number;
+  signalScoreDb: number;
+  transmitters: Transmitter[];
+}
+
+/**
+ * Co-located masts that one antenna receives together. `transmitters` covers all of `masts`; the
+ * other fields describe the strongest.
+ */
+export interface TvRecommendation extends TvCandidate {
+  masts: IndexedSite[];
+  signalGrade: SignalGrade;
+}
+
+/** What an antenna pointed at one site receives. */
+export interface TvReception {
+  masts: IndexedSite[];
+  transmitters: Transmitter[];
+  /** `null` without a position, and for custom sites and in-band links. */
+  signalGrade: SignalGrade | null;
+}
+
+/** An in-band link feeds a repeater with a narrow beam; it does not serve viewers. */
+export function isInBandLink(transmitter: Transmitter): boolean {
+  return transmitter.areaServed?.includes('IBL') ?? false;
+}
+
+/** "ABC" for "ABC12". */
+export function getCallSignPrefix(transmitter: Transmitter): string | null {
+  return transmitter.callSign?.replace(/(\D)\d+A?$/, '$1') ?? null;
+}
+
+function getBroadcastTransmitters(site: IndexedSite): Transmitter[] {
+  return site.transmitters.filter(
+    (transmitter) =>
+      transmitter.type === 'DTV' &&
+      transmitter.status !== 'cancelled' &&
+      !isInBandLink(transmitter),
+  );
+}
+
+/** Strongest first. */
+function findCandidates(siteIndex: SiteIndex, origin: Coordinates): TvCandidate[] {
+  return findSitesWithinRadius(siteIndex.tvSites, origin, MAX_RANGE_KM)
+    .map(({ site, distanceKm }) => {
+      const transmitters = getBroadcastTransmitters(site);
+      const signalScoreDb = calculateSignalScoreDb(transmitters, distanceKm);
+      const bearingDeg = calculateBearingDeg(origin, site);
+      return { site, distanceKm, bearingDeg, signalScoreDb, transmitters };
+    })
+    .filter((candidate) => candidate.transmitters.length > 0)
+    .sort((first, second) => second.signalScoreDb - first.signalScoreDb);
+}
+
+function areCoLocated(first: TvCandidate, second: TvCandidate): boolean {
+  const angleDeg = Math.abs(calculateAngleDifferenceDeg(first.bearingDeg, second.bearingDeg));
+  return (
+    angleDeg <= CO_LOCATION_ANGLE_DEG &&
+    calculateDistanceKm(first.site, second.site) <= CO_LOCATION_RADIUS_KM
+  );
+}
+
+function groupCandidates(candidates: readonly TvCandidate[]): TvRecommendation[] {
+  const groups: TvRecommendation[] = [];
+  for (const candidate of candidates) {
+    const group = groups.find((strongerGroup) => areCoLocated(strongerGroup, candidate));
+    if (group) {
+      group.masts.push(candidate.site);
+      group.transmitters = [...group.transmitters, ...candidate.transmitters];
+    } else {
+      groups.push({
+        ...candidate,
+        masts: [candidate.site],
+        signalGrade: getSignalGrade(candidate.signalScoreDb),
+      });
+    }
+  }
+  return groups;
+}
+
+function calculateRankingScoreDb({ signalScoreDb, transmitters }: TvRecommendation): number {
+  const prefixes = new Set(transmitters.map(getCallSignPrefix).filter((prefix) => prefix !== null));
+  return signalScoreDb - (prefixes.size < MIN_BROADCASTER_COUNT ? FEW_BROADCASTERS_PENALTY_DB : 0);
+}
+
+/** Up to three choices for TV at `origin`, best first. See docs/reception.md. */
+export function recommendTvSites(siteIndex: SiteIndex, origin: Coordinates): TvRecommendation[] {
+  return groupCandidates(findCandidates(siteIndex, origin))
+    .filter((group) => group.signalGrade !== 'Unlikely')
+    .map((group) => ({ group, rankingScoreDb: calculateRankingScoreDb(group) }))
+    .sort((first, second) => second.rankingScoreDb - first.rankingScoreDb)
+    .slice(0, MAX_RECOMMENDATION_COUNT)
+    .map(({ group }) => group);
+}
+
+/** The TV reception from `site` and its co-located masts, or `null` if `site` carries no TV. */
+export function assessTvReception(
+  siteIndex: SiteIndex,
+  site: IndexedSite,
+  origin: Coordinates | null,
+): TvReception | null {
+  if (!site.types.includes('DTV')) return null;
+  if (site.source === 'custom' || getBroadcastTransmitters(site).length === 0) {
+    const transmitters = site.transmitters.filter(({ type }) => type === 'DTV');
+    return { masts: [site], transmitters, signalGrade: null };
+  }
+
+  const groups = origin ? groupCandidates(findCandidates(siteIndex, origin)) : [];
+  const group = groups.find(({ masts }) => masts.includes(site));
+  if (group) return group;
+
+  // Beyond `MAX_RANGE_KM`, or without an origin, distance alone decides co-location.
+  const masts = findSitesWithinRadius(siteIndex.tvSites, site, CO_LOCATION_RADIUS_KM)
+    .map((neighbour) => neighbour.site)
+    .filter((mast) => getBroadcastTransmitters(mast).length > 0);
+  const transmitters = masts.flatMap(getBroadcastTransmitters);
+  return { masts, transmitters, signalGrade: origin ? 'Unlikely' : null };
+}
