@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './icon';
 import { Text } from './text';
@@ -45,7 +45,18 @@ export function Button({ variant = 'primary', icon, style, ...props }: ButtonPro
   );
 }
 
+/** Buttons side by side. They stack when their labels do not fit. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.rowItem}>{child}</View>)}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  rowItem: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
   button: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   box: { borderWidth: 1, borderRadius: CONTROL_RADIUS, paddingHorizontal: 16, paddingVertical: 8 },
 });

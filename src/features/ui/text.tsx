@@ -2,10 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme, type ColorToken } from './theme';
-import { TEXT_VARIANTS, type TextVariant } from './typography';
-
-/** The system text size scales body text past 200%; titles stop here so that words stay whole. */
-const MAX_SCALED_FONT_SIZE = 40;
+import { getMaxFontScale, TEXT_VARIANTS, type TextVariant } from './typography';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -24,7 +21,7 @@ export function Text({
   const variantStyle = TEXT_VARIANTS[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.max(1, MAX_SCALED_FONT_SIZE / variantStyle.fontSize)}
+      maxFontSizeMultiplier={getMaxFontScale(variantStyle.fontSize)}
       style={[
         styles.text,
         variantStyle,

@@ -32,3 +32,10 @@ export const TEXT_VARIANTS = {
 } satisfies Record<string, TextVariantStyle>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+const MAX_SCALED_FONT_SIZE = 40;
+
+/** Body text follows the system text size past 200%. Titles stop sooner, so words stay whole. */
+export function getMaxFontScale(fontSize: number): number {
+  return Math.max(1, MAX_SCALED_FONT_SIZE / fontSize);
+}

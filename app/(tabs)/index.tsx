@@ -1,0 +1,1 @@
+export { NearbyScreen as default } from '../../src/features/nearby/nearby-screen';

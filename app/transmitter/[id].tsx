@@ -1,0 +1,1 @@
+export { TransmitterDetailScreen as default } from '../../src/features/site-detail/transmitter-detail-screen';

@@ -1,0 +1,81 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Compass from 'lucide-react-native/icons/compass';
+import Locate from 'lucide-react-native/icons/locate';
+import type { ReactNode } from 'react';
+
+import type { Guidance } from './use-guidance';
+import { formatNumber } from '../../domain/format';
+import type { IndexedSite } from '../../domain/site-index';
+import { CalibrationNotice } from '../heading/calibration-notice';
+import { useCompassStatus } from '../heading/heading-provider';
+import { LocationNotice } from '../location/location-notice';
+import { usePosition } from '../location/location-provider';
+import { useLicenceWarning } from '../sites/licence-warning';
+import { Icon, type IconProps } from '../ui/icon';
+import { Notice } from '../ui/notice';
+
+/** GPS in the open is far better than this; approximate permission gives 1 km or worse. */
+const MAX_PRECISE_ACCURACY_M = 100;
+const PRECISE_LOCATION_ADVICE =
+  "Step into the open, and allow precise location for Cooee in your phone's settings.";
+
+interface WarningProps extends Pick<IconProps, 'icon'> {
+  title: string;
+  message: string;
+}
+
+function Warning({ icon, ...props }: WarningProps): ReactNode {
+  return <Notice graphic={<Icon icon={icon} size={28} color="warning" />} {...props} />;
+}
+
+function AccuracyWarning({ guidance }: { guidance: Guidance }): ReactNode {
+  const accuracyM = usePosition()?.accuracyM ?? 0;
+  if (guidance.mode === 'no-position') return null;
+  if (guidance.mode !== 'too-close' && !guidance.isApproximate) return null;
+  if (accuracyM > MAX_PRECISE_ACCURACY_M) {
+    const message = `Your position could be out by ${formatNumber(Math.round(accuracyM))} m. ${PRECISE_LOCATION_ADVICE}`;
+    return <Warning icon={Locate} title="Approximate location" message={message} />;
+  }
+  return (
+    <Warning
+      icon={Locate}
+      title="You're close to the mast"
+      message="GPS can't give an exact direction this close. Look for the mast and aim by eye."
+    />
+  );
+}
+
+interface GuidanceNoticesProps {
+  site: IndexedSite;
+  guidance: Guidance;
+}
+
+/** Every reason to doubt the dial. Usually there is none. */
+export function GuidanceNotices({ site, guidance }: GuidanceNoticesProps): ReactNode {
+  const { requiresFlatPose } = useCompassStatus();
+  const licenceWarning = useLicenceWarning(site.transmitters);
+  return (
+    <>
+      <LocationNotice />
+      <AccuracyWarning guidance={guidance} />
+      <CalibrationNotice />
+      {guidance.mode === 'no-compass' && (
+        <Warning
+          icon={Compass}
+          title="No compass reading"
+          message="The dial shows north at the top. Use the magnetic bearing with a hand compass."
+        />
+      )}
+      {requiresFlatPose && (
+        <Warning
+          icon={Compass}
+          title="Hold the phone flat"
+          message="This phone's compass is only right with the screen facing up."
+        />
+      )}
+      {licenceWarning !== null && (
+        <Warning icon={CalendarX} title={licenceWarning} message="This site may not be on air." />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,15 @@
+import { ExpoRoot } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { AppDependencies } from '../dependencies/app-dependencies';
+import { DependenciesProvider } from '../dependencies/dependencies-context';
+
+const routeContext = require.context('../../../app', true, /\.tsx$/);
+
+export function AppRoot({ dependencies }: { dependencies: AppDependencies }): ReactNode {
+  return (
+    <DependenciesProvider dependencies={dependencies}>
+      <ExpoRoot context={routeContext} />
+    </DependenciesProvider>
+  );
+}

@@ -1,0 +1,10 @@
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { usePreference } from '../preferences/preferences-provider';
+
+/** A link with an unknown path opens the app's first screen. */
+export function NotFoundScreen(): ReactNode {
+  const [hasCompletedOnboarding] = usePreference('hasCompletedOnboarding');
+  return <Redirect href={hasCompletedOnboarding ? '/' : '/onboarding'} />;
+}

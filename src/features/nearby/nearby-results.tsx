@@ -1,0 +1,55 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { NearbyEmptyState } from './nearby-empty-state';
+import { NearbyHeader } from './nearby-header';
+import { useNearbyList } from './use-nearby-list';
+import type { IndexedSite } from '../../domain/site-index';
+import { FavouriteButton } from '../sites/favourite-button';
+import { openSiteDetail } from '../sites/site-routes';
+import { SiteRow } from '../sites/site-row';
+import { CardSegment } from '../ui/card';
+import { SCREEN_PADDING } from '../ui/theme';
+
+/** Memoised, so that a keystroke renders no row until the debounced `query` changes. */
+export const NearbyResults = memo(function NearbyResults({ query }: { query: string }): ReactNode {
+  const list = useNearbyList(query);
+  const listRef = useRef<FlashListRef<IndexedSite>>(null);
+
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [list.filterKey]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={list.sites}
+      keyExtractor={(site) => site.id}
+      // FlashList would otherwise scroll to follow the first row when the order changes.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={<NearbyHeader list={list} />}
+      ListEmptyComponent={<NearbyEmptyState list={list} />}
+      renderItem={({ item: site, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === list.sites.length - 1}>
+          <SiteRow
+            site={site}
+            origin={list.filters.origin}
+            query={query}
+            accessory={<FavouriteButton site={site} />}
+            onPress={() => openSiteDetail(site.id)}
+          />
+        </CardSegment>
+      )}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SCREEN_PADDING },
+});
