@@ -1,7 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { LOCALITIES } from './localities';
 import type { PermissionState } from '../src/domain/device';
 import type { Coordinates } from '../src/domain/geodesy';
+import type { Preferences } from '../src/domain/preferences';
 
 /** The simulated phone. Every fake in dev/ reads its input from here. */
 export interface SimulatorState {
@@ -19,14 +21,18 @@ export interface SimulatorState {
   /** The user's answer to the next permission prompt. */
   promptAnswer: 'granted' | 'denied' | 'blocked';
   isOnline: boolean;
+
+  // The fakes record the app's effects here.
+  hapticPulseCount: number;
+  isWakeLockHeld: boolean;
+  settingsOpenCount: number;
+  appearanceOverride: Preferences['appearance'];
 }
 
 export type SimulatorStore = StoreApi<SimulatorState>;
 
-const BERWICK: Coordinates = { latitude: -38.033, longitude: 145.35 };
-
 const FRESH_INSTALL: SimulatorState = {
-  position: BERWICK,
+  position: LOCALITIES.Berwick,
   positionAccuracyM: 8,
   trueHeadingDeg: 310,
   pitchDeg: 80,
@@ -36,6 +42,10 @@ const FRESH_INSTALL: SimulatorState = {
   cameraPermission: 'undetermined',
   promptAnswer: 'granted',
   isOnline: true,
+  hapticPulseCount: 0,
+  isWakeLockHeld: false,
+  settingsOpenCount: 0,
+  appearanceOverride: 'system',
 };
 
 export function createSimulatorStore(overrides: Partial<SimulatorState> = {}): SimulatorStore {

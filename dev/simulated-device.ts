@@ -1,0 +1,43 @@
+import { createSimulatedCompassSource } from './simulated-compass-source';
+import { createSimulatedHeadingSensor } from './simulated-heading-sensor';
+import { createSimulatedLocationSource } from './simulated-location-source';
+import { createSimulatedConnectivity } from './simulated-network';
+import type { SimulatorStore } from './simulator-store';
+import { version } from '../package.json';
+import type { Clock } from '../src/domain/device';
+import type { AppDependencies } from '../src/features/dependencies/app-dependencies';
+
+type StorageDependency =
+  'openSiteRepository' | 'preferencesRepository' | 'loadBundledDataset' | 'datasetClient';
+
+/** The hardware half of `AppDependencies`, for the preview and the tests. */
+export function createSimulatedDevice(
+  simulatorStore: SimulatorStore,
+  clock: Clock,
+): Omit<AppDependencies, StorageDependency> {
+  const { setState } = simulatorStore;
+  return {
+    appVersion: version,
+    clock,
+    createUuid: () => crypto.randomUUID(),
+    connectivity: createSimulatedConnectivity(simulatorStore),
+    locationSource: createSimulatedLocationSource(simulatorStore),
+    compassSource: createSimulatedCompassSource(simulatorStore),
+    HeadingSensor: createSimulatedHeadingSensor(simulatorStore, clock),
+    haptics: {
+      playOnTargetPulse: () =>
+        setState((state) => ({ hapticPulseCount: state.hapticPulseCount + 1 })),
+    },
+    keepAwake: {
+      acquireWakeLock() {
+        setState({ isWakeLockHeld: true });
+        return () => setState({ isWakeLockHeld: false });
+      },
+    },
+    systemAppearance: { setAppearance: (appearanceOverride) => setState({ appearanceOverride }) },
+    systemSettings: {
+      openAppSettings: async () =>
+        setState((state) => ({ settingsOpenCount: state.settingsOpenCount + 1 })),
+    },
+  };
+}

@@ -1,0 +1,94 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { chromium, type Browser, type Page } from 'playwright-core';
+
+import type { PreviewOptions } from '../../dev/preview-options';
+import type { SimulatorState } from '../../dev/simulator-store';
+import type { Preferences } from '../../src/domain/preferences';
+
+const ACTION_TIMEOUT_MS = 45_000;
+
+export interface PhoneProfile {
+  width: number;
+  height: number;
+  insets: { top: number; bottom: number };
+}
+
+export const STANDARD_PHONE: PhoneProfile = {
+  width: 390,
+  height: 844,
+  insets: { top: 47, bottom: 34 },
+};
+export const SMALL_PHONE: PhoneProfile = {
+  width: 320,
+  height: 568,
+  insets: { top: 20, bottom: 0 },
+};
+
+/** By default onboarding is complete and location is granted. */
+export interface PageOptions extends PreviewOptions {
+  route?: string;
+  preferences?: Partial<Preferences>;
+  phone?: PhoneProfile;
+}
+
+function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    (process.env.PATH ?? '')
+      .split(path.delimiter)
+      .flatMap((directory) =>
+        ['chromium', 'chromium-browser'].map((name) => path.join(directory, name)),
+      )
+      .find(existsSync);
+  if (!executablePath) throw new Error('Chromium is not on PATH: install it, or set CHROMIUM_PATH');
+  return executablePath;
+}
+
+export function launchChromium(): Promise<Browser> {
+  return chromium.launch({
+    executablePath: findChromium(),
+    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+  });
+}
+
+/** Opens the app, with empty storage, in a browser context of its own. */
+export async function openPreviewPage(
+  browser: Browser,
+  serverUrl: string,
+  options: PageOptions,
+): Promise<Page> {
+  const { route = '/', preferences, phone = STANDARD_PHONE, ...previewOptions } = options;
+  const { width, height, insets } = phone;
+  const page = await browser.newPage({
+    viewport: { width, height },
+    deviceScaleFactor: 2,
+    hasTouch: true,
+  });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  const devToolsSession = await page.context().newCDPSession(page);
+  await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  // Metro's sockets stay unconnected, so that saving a file does not reload the page mid-run.
+  await page.routeWebSocket(/.*/, () => {});
+  await page.addInitScript(
+    (initialState) => {
+      window.cooeePreviewOptions = initialState.previewOptions;
+      localStorage.preferences ??= JSON.stringify(initialState.preferences);
+    },
+    {
+      previewOptions: {
+        ...previewOptions,
+        simulatorState: { locationPermission: 'granted' as const, ...options.simulatorState },
+      },
+      preferences: { hasCompletedOnboarding: true, ...preferences },
+    },
+  );
+  await page.goto(serverUrl + route);
+  await page.getByTestId('screen').filter({ visible: true }).first().waitFor();
+  return page;
+}
+
+export function setSimulatorState(page: Page, state: Partial<SimulatorState>): Promise<void> {
+  return page.evaluate((changes) => window.cooeeSimulator?.setState(changes), state);
+}
