@@ -40,7 +40,10 @@ function createPhoneProject(platform, testMatch) {
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
-    setupFilesAfterEnv: ['<rootDir>/tests/support/setup-phone.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/support/setup-phone.js',
+      '<rootDir>/tests/support/setup-flash-list.js',
+    ],
     transformIgnorePatterns,
   };
 }
@@ -56,5 +59,10 @@ module.exports = {
       PLATFORM_TESTS,
     ]),
     createPhoneProject('android', [PLATFORM_TESTS]),
+    {
+      ...createNodeProject('e2e', ['<rootDir>/tests/e2e/**/*.test.ts']),
+      globalSetup: '<rootDir>/tests/support/start-preview.ts',
+      globalTeardown: '<rootDir>/tests/support/stop-preview.ts',
+    },
   ],
 };

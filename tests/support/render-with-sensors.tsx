@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import { act, renderRouter } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
 
+import { advanceTime, mockAppState } from './app-lifecycle';
 import { createSimulatedCompassSource } from '../../dev/simulated-compass-source';
 import { createSimulatedHeadingSensor } from '../../dev/simulated-heading-sensor';
 import { createSimulatedLocationSource } from '../../dev/simulated-location-source';
@@ -10,24 +10,6 @@ import { DependenciesProvider } from '../../src/features/dependencies/dependenci
 import { LocationProvider } from '../../src/features/location/location-provider';
 
 export const SYDNEY = { latitude: -33.87, longitude: 151.21 };
-
-export function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-function mockAppState() {
-  const listeners = new Set();
-  AppState.currentState = 'active';
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
-    listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  });
-  return (appState) =>
-    act(async () => {
-      AppState.currentState = appState;
-      listeners.forEach((listener) => listener(appState));
-    });
-}
 
 /** Renders `Screen` at `/` of a stack that also has `/other`, on a simulated phone in Sydney. */
 export async function renderWithSensors(Screen, simulatorState = {}, overrides = {}) {

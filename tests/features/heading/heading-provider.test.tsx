@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
 import { renderHeading } from './render-heading';
-import { advanceTime } from '../../support/render-with-sensors';
+import { advanceTime } from '../../support/app-lifecycle';
 
 describe('heading', () => {
   test.each([0, 45, 90, 100])('is from true north at a pitch of %d°', async (pitchDeg) => {

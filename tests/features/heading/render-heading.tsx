@@ -8,7 +8,8 @@ import {
   useHeadingDeg,
 } from '../../../src/features/heading/heading-provider';
 import { useTurnInstruction } from '../../../src/features/heading/use-turn-instruction';
-import { advanceTime, renderWithSensors } from '../../support/render-with-sensors';
+import { advanceTime } from '../../support/app-lifecycle';
+import { renderWithSensors } from '../../support/render-with-sensors';
 
 /** Renders consumers of every heading hook, and waits for the sensors to start. */
 export async function renderHeading(simulatorState = {}, { axis = 'forward', ...overrides } = {}) {

@@ -1,5 +1,5 @@
 import { renderHeading } from './render-heading';
-import { advanceTime } from '../../support/render-with-sensors';
+import { advanceTime } from '../../support/app-lifecycle';
 
 async function turnForTwoSeconds(phone) {
   for (let index = 1; index <= 100; index++)

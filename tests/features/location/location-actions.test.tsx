@@ -1,7 +1,8 @@
 import { act } from 'expo-router/testing-library';
 
 import { createManualWatch, renderLocation } from './render-location';
-import { advanceTime, SYDNEY } from '../../support/render-with-sensors';
+import { advanceTime } from '../../support/app-lifecycle';
+import { SYDNEY } from '../../support/render-with-sensors';
 
 describe('requestPermission', () => {
   test.each([
