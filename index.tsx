@@ -35,6 +35,7 @@ const dependencies: AppDependencies = {
   locationSource: expoLocationSource,
   compassSource: createExpoCompassSource(),
   HeadingSensor: DeviceHeadingSensor,
+  TileMap: null,
   haptics: expoHaptics,
   keepAwake: expoKeepAwake,
   systemAppearance: deviceAppearance,

@@ -24,6 +24,7 @@ export function createSimulatedDevice(
     locationSource: createSimulatedLocationSource(simulatorStore),
     compassSource: createSimulatedCompassSource(simulatorStore),
     HeadingSensor: createSimulatedHeadingSensor(simulatorStore, clock),
+    TileMap: null,
     haptics: {
       playOnTargetPulse: () =>
         setState((state) => ({ hapticPulseCount: state.hapticPulseCount + 1 })),

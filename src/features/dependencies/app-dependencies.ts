@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { HeadingSensorProps } from './heading-sensor-props';
+import type { MapRendererProps } from './map-renderer-props';
 import type { CompassSource } from '../../domain/compass';
 import type { Dataset } from '../../domain/dataset';
 import type { DatasetClient } from '../../domain/dataset-update';
@@ -30,6 +31,8 @@ export interface AppDependencies {
   locationSource: LocationSource;
   compassSource: CompassSource;
   HeadingSensor: ComponentType<HeadingSensorProps>;
+  /** `null` in a build without a map key. */
+  TileMap: ComponentType<MapRendererProps> | null;
   haptics: Haptics;
   keepAwake: KeepAwake;
   systemAppearance: SystemAppearance;

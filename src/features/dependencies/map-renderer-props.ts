@@ -1,0 +1,5 @@
+import type { Coordinates } from '../../domain/geodesy';
+
+export interface MapRendererProps {
+  onLongPress: (coordinates: Coordinates) => void;
+}
