@@ -22,7 +22,7 @@ import { StackHeader } from '../ui/headers';
 import { Hint } from '../ui/hint';
 import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
-import { Screen, ScrollContent } from '../ui/screen';
+import { ScrollScreen } from '../ui/screen';
 import { SegmentedControl } from '../ui/segmented-control';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
@@ -54,56 +54,57 @@ export function ArrowGuidance({
     );
   }
   return (
-    <Screen>
-      <StackHeader
-        action={
-          <IconButton
-            icon={Maximize2}
-            size={22}
-            label="Expand"
-            onPress={() => setIsExpanded(true)}
-          />
-        }
-      >
-        <Touchable
-          label={`${site.name}, change site`}
-          onPress={onOpenPicker}
-          style={styles.pickerButton}
+    <ScrollScreen
+      header={
+        <StackHeader
+          action={
+            <IconButton
+              icon={Maximize2}
+              size={22}
+              label="Expand"
+              onPress={() => setIsExpanded(true)}
+            />
+          }
         >
-          <Text variant="heading" numberOfLines={2} isCentred>
-            {site.name}
-          </Text>
-          <Icon icon={ChevronDown} size={18} />
-        </Touchable>
-      </StackHeader>
-      <ScrollContent>
-        <View style={styles.instrument}>
-          <GuidanceHeadline guidance={guidance} isOnTarget={isOnTarget} />
-          <Dial guidance={guidance} isOnTarget={isOnTarget} />
-          <BearingReadout destination={site} />
-          <Hint style={styles.steelHint}>Stand a few steps from the mast or van</Hint>
-        </View>
-        <GuidanceNotices site={site} guidance={guidance} />
-        {site.types.length > 1 && (
-          <SegmentedControl
-            label="Antenna type"
-            values={site.types}
-            selectedValue={type}
-            formatValue={(value) => TYPE_BADGE_LABELS[value]}
-            onSelect={onSelectType}
-          />
-        )}
-        <SetupCard site={site} type={type} />
-        <Card>
-          <SiteRow
-            site={site}
-            origin={null}
-            accessory={<FavouriteButton site={site} />}
-            onPress={() => openSiteDetail(site.id)}
-          />
-        </Card>
-      </ScrollContent>
-    </Screen>
+          <Touchable
+            label={`${site.name}, change site`}
+            onPress={onOpenPicker}
+            style={styles.pickerButton}
+          >
+            <Text variant="heading" numberOfLines={2} isCentred>
+              {site.name}
+            </Text>
+            <Icon icon={ChevronDown} size={18} />
+          </Touchable>
+        </StackHeader>
+      }
+    >
+      <View style={styles.instrument}>
+        <GuidanceHeadline guidance={guidance} isOnTarget={isOnTarget} />
+        <Dial guidance={guidance} isOnTarget={isOnTarget} />
+        <BearingReadout destination={site} />
+        <Hint style={styles.steelHint}>Stand a few steps from the mast or van</Hint>
+      </View>
+      <GuidanceNotices site={site} guidance={guidance} />
+      {site.types.length > 1 && (
+        <SegmentedControl
+          label="Antenna type"
+          values={site.types}
+          selectedValue={type}
+          formatValue={(value) => TYPE_BADGE_LABELS[value]}
+          onSelect={onSelectType}
+        />
+      )}
+      <SetupCard site={site} type={type} />
+      <Card>
+        <SiteRow
+          site={site}
+          origin={null}
+          accessory={<FavouriteButton site={site} />}
+          onPress={() => openSiteDetail(site.id)}
+        />
+      </Card>
+    </ScrollScreen>
   );
 }
 

@@ -14,7 +14,7 @@ import { usePreference } from '../preferences/preferences-provider';
 import { useSiteIndex } from '../sites/sites-provider';
 import { EmptyState } from '../ui/empty-state';
 import { StackHeader } from '../ui/headers';
-import { Screen, ScrollContent } from '../ui/screen';
+import { ScrollScreen } from '../ui/screen';
 
 interface ArrowTarget {
   site: IndexedSite;
@@ -59,18 +59,15 @@ export function ArrowScreen(): ReactNode {
           onOpenPicker={() => setIsPickerOpen(true)}
         />
       ) : (
-        <Screen>
-          <StackHeader />
-          <ScrollContent>
-            <LocationNotice />
-            <EmptyState
-              icon={Navigation}
-              title="No site to point at"
-              message="Pick the transmitter that you want to aim at."
-              action={{ label: 'Choose a site', onPress: () => setIsPickerOpen(true) }}
-            />
-          </ScrollContent>
-        </Screen>
+        <ScrollScreen header={<StackHeader />}>
+          <LocationNotice />
+          <EmptyState
+            icon={Navigation}
+            title="No site to point at"
+            message="Pick the transmitter that you want to aim at."
+            action={{ label: 'Choose a site', onPress: () => setIsPickerOpen(true) }}
+          />
+        </ScrollScreen>
       )}
       {isPickerOpen && <SitePicker onSelect={selectSite} onClose={() => setIsPickerOpen(false)} />}
     </HeadingProvider>

@@ -1,3 +1,5 @@
+import RadioTower from 'lucide-react-native/icons/radio-tower';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
@@ -66,11 +68,19 @@ export function Dial({ guidance, isOnTarget }: DialProps): ReactNode {
           ]}
         />
         <CompassRose size={size} />
-        {guidance.mode === 'no-position' && (
-          <Text variant="label" color="textSecondary" style={styles.northReference}>
-            Magnetic
-          </Text>
-        )}
+        <View style={styles.centre}>
+          {guidance.mode === 'no-position' && (
+            <Text variant="label" color="textSecondary">
+              Magnetic
+            </Text>
+          )}
+          {guidance.mode === 'too-close' && (
+            <Icon icon={RadioTower} size={size / 4} color="accent" />
+          )}
+          {guidance.mode === 'unusable-pose' && (
+            <Icon icon={Smartphone} size={size / 4} color="textSecondary" />
+          )}
+        </View>
         {guidance.mode === 'no-compass' && (
           <BearingRotation bearingDeg={guidance.bearingDeg} style={StyleSheet.absoluteFill}>
             <BearingLine size={size} />
@@ -106,5 +116,5 @@ const styles = StyleSheet.create({
   face: { borderWidth: 1 },
   ring: { position: 'absolute', borderWidth: 4 },
   targetDot: { position: 'absolute', top: 5, width: 14, height: 14, borderRadius: 7 },
-  northReference: { position: 'absolute' },
+  centre: { position: 'absolute' },
 });

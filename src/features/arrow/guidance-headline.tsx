@@ -4,7 +4,7 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import { TurnFeedback } from './turn-feedback';
 import type { Guidance } from './use-guidance';
-import { formatBearing } from '../../domain/format';
+import { formatDirection } from '../../domain/format';
 import { Text } from '../ui/text';
 import { TEXT_VARIANTS } from '../ui/typography';
 
@@ -37,7 +37,7 @@ export function GuidanceHeadline({
       ) : (
         <Text variant="title" isCentred>
           {guidance.mode === 'no-compass'
-            ? `Aim at ${formatBearing(guidance.bearingDeg)} (true)`
+            ? `Aim ${formatDirection(guidance.bearingDeg)}`
             : STATIC_HEADLINES[guidance.mode]}
         </Text>
       )}

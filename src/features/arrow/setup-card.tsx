@@ -113,5 +113,5 @@ const styles = StyleSheet.create({
   content: { gap: 8, paddingHorizontal: 16, paddingVertical: 12 },
   aboveFooter: { paddingBottom: 0 },
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
-  summaryText: { flexGrow: 1, flexBasis: 150 },
+  summaryText: { flexGrow: 1, flexBasis: 170 },
 });

@@ -21,7 +21,7 @@ import { SiteTitle } from '../sites/type-badges';
 import { Button, ButtonRow } from '../ui/button';
 import { RowCard } from '../ui/card';
 import { StackHeader } from '../ui/headers';
-import { Screen, ScrollContent } from '../ui/screen';
+import { ScrollScreen } from '../ui/screen';
 import { Text } from '../ui/text';
 import { ValueRow } from '../ui/value-row';
 
@@ -30,35 +30,32 @@ export function SiteDetailScreen(): ReactNode {
   const site = useSite(id);
   if (!site) return <MissingSiteScreen />;
   return (
-    <Screen>
-      <StackHeader action={<FavouriteButton site={site} />} />
-      <ScrollContent>
-        <View accessible role="heading" style={styles.title}>
-          <SiteTitle site={site} variant="largeTitle" />
-          {site.officialName !== null && <Text color="textSecondary">{site.officialName}</Text>}
-          <LicenceWarning transmitters={site.transmitters} />
-        </View>
-        <LocationNotice />
-        <BearingReadout destination={site} />
-        <ButtonRow>
-          <Button
-            variant="secondary"
-            icon={MapIcon}
-            label="Show on map"
-            onPress={() => showSiteOnMap(site.id)}
-          />
-          <Button icon={Navigation} label="Point to site" onPress={() => openArrow(site.id)} />
-        </ButtonRow>
-        {site.source === 'custom' && <CustomSiteActions site={site} />}
-        <RowCard>
-          {site.source === 'official' && <ValueRow label="Serves" value={describeSiteArea(site)} />}
-          <ValueRow label="Coordinates" value={formatCoordinates(site)} />
-        </RowCard>
-        <TvReceptionCard site={site} />
-        <TransmitterSections site={site} />
-        <NeighbouringMasts site={site} />
-      </ScrollContent>
-    </Screen>
+    <ScrollScreen header={<StackHeader action={<FavouriteButton site={site} />} />}>
+      <View accessible role="heading" style={styles.title}>
+        <SiteTitle site={site} variant="largeTitle" />
+        {site.officialName !== null && <Text color="textSecondary">{site.officialName}</Text>}
+        <LicenceWarning transmitters={site.transmitters} />
+      </View>
+      <LocationNotice />
+      <BearingReadout destination={site} />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon={MapIcon}
+          label="Show on map"
+          onPress={() => showSiteOnMap(site.id)}
+        />
+        <Button icon={Navigation} label="Point to site" onPress={() => openArrow(site.id)} />
+      </ButtonRow>
+      {site.source === 'custom' && <CustomSiteActions site={site} />}
+      <RowCard>
+        {site.source === 'official' && <ValueRow label="Serves" value={describeSiteArea(site)} />}
+        <ValueRow label="Coordinates" value={formatCoordinates(site)} />
+      </RowCard>
+      <TvReceptionCard site={site} />
+      <TransmitterSections site={site} />
+      <NeighbouringMasts site={site} />
+    </ScrollScreen>
   );
 }
 

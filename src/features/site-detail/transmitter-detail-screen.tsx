@@ -14,7 +14,7 @@ import { Button } from '../ui/button';
 import { RowCard } from '../ui/card';
 import { StackHeader } from '../ui/headers';
 import { Hint } from '../ui/hint';
-import { Screen, ScrollContent } from '../ui/screen';
+import { ScrollScreen } from '../ui/screen';
 import { Section } from '../ui/section';
 import { Text } from '../ui/text';
 import { ValueRow } from '../ui/value-row';
@@ -37,31 +37,28 @@ export function TransmitterDetailScreen(): ReactNode {
   const transmitter = site?.transmitters.find((candidate) => candidate.id === id);
   if (!site || !transmitter) return <MissingSiteScreen />;
   return (
-    <Screen>
-      <StackHeader />
-      <ScrollContent>
-        <View>
-          <Text role="heading" variant="largeTitle">
-            {getTransmitterName(transmitter)}
-          </Text>
-          <Text color="textSecondary">
-            {formatFrequency(transmitter)} from {site.name}
-          </Text>
-          <LicenceWarning transmitters={[transmitter]} />
-        </View>
-        <Button
-          icon={Navigation}
-          label="Point to site"
-          onPress={() => openArrow(site.id, transmitter.type)}
-        />
-        <FieldSection title="Signal" fields={listSignalFields(transmitter)} />
-        {site.source === 'official' && (
-          <>
-            <FieldSection title="Licence" fields={listLicenceFields(transmitter)} />
-            <Hint>A licence does not prove that a service is on air.</Hint>
-          </>
-        )}
-      </ScrollContent>
-    </Screen>
+    <ScrollScreen header={<StackHeader />}>
+      <View>
+        <Text role="heading" variant="largeTitle">
+          {getTransmitterName(transmitter)}
+        </Text>
+        <Text color="textSecondary">
+          {formatFrequency(transmitter)} from {site.name}
+        </Text>
+        <LicenceWarning transmitters={[transmitter]} />
+      </View>
+      <Button
+        icon={Navigation}
+        label="Point to site"
+        onPress={() => openArrow(site.id, transmitter.type)}
+      />
+      <FieldSection title="Signal" fields={listSignalFields(transmitter)} />
+      {site.source === 'official' && (
+        <>
+          <FieldSection title="Licence" fields={listLicenceFields(transmitter)} />
+          <Hint>A licence does not prove that a service is on air.</Hint>
+        </>
+      )}
+    </ScrollScreen>
   );
 }

@@ -21,7 +21,7 @@ const STATUS_LABELS = {
 };
 
 export function formatPower(powerWatts: number | null): string | null {
-  return powerWatts === null ? null : `${formatNumber(powerWatts)} W`;
+  return powerWatts === null ? null : `${formatNumber(powerWatts)}\u00a0W`;
 }
 
 function formatPattern({ pattern, azimuthDeg }: Transmitter): string | null {

@@ -20,7 +20,7 @@ export const IN_BAND_LINK_WARNING =
 export const POLARISATION_LABELS: Record<Polarisation, string> = {
   H: 'Horizontal',
   V: 'Vertical',
-  M: 'Mixed polarisation',
+  M: 'Mixed',
 };
 
 export const MOUNTING_LABELS: Record<Mounting, string> = {

@@ -33,6 +33,27 @@ export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewPro
   );
 }
 
+interface ScrollScreenProps {
+  header: ReactNode;
+  children: ReactNode;
+}
+
+/** A stack screen with a fixed header. Its content scrolls under the home indicator and ends above it. */
+export function ScrollScreen({ header, children }: ScrollScreenProps): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Screen>
+      {header}
+      <ScrollContent
+        style={{ marginBottom: -bottom }}
+        contentContainerStyle={{ paddingBottom: bottom + SCREEN_PADDING }}
+      >
+        {children}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { gap: 12, padding: SCREEN_PADDING, paddingTop: 0 },
