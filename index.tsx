@@ -14,12 +14,14 @@ import {
   systemClock,
 } from './src/data/device-services';
 import { openDeviceSiteRepository } from './src/data/device-site-repository';
+import { expoCameraPermission } from './src/data/expo-camera-permission';
 import { createExpoCompassSource } from './src/data/expo-compass-source';
 import { expoConnectivity } from './src/data/expo-connectivity';
 import { expoLocationSource } from './src/data/expo-location-source';
 import { createConfiguredDatasetClient } from './src/data/http-dataset-client';
 import { asyncStoragePreferencesRepository } from './src/data/preferences-repository';
 import type { AppDependencies } from './src/features/dependencies/app-dependencies';
+import { DeviceCameraPreview } from './src/features/explore/device-camera-preview';
 import { DeviceHeadingSensor } from './src/features/heading/device-heading-sensor';
 import { AppRoot } from './src/features/navigation/app-root';
 
@@ -35,6 +37,8 @@ const dependencies: AppDependencies = {
   locationSource: expoLocationSource,
   compassSource: createExpoCompassSource(),
   HeadingSensor: DeviceHeadingSensor,
+  cameraPermission: expoCameraPermission,
+  CameraPreview: DeviceCameraPreview,
   TileMap: null,
   haptics: expoHaptics,
   keepAwake: expoKeepAwake,

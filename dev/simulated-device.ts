@@ -1,7 +1,9 @@
+import { createSimulatedCamera } from './simulated-camera';
 import { createSimulatedCompassSource } from './simulated-compass-source';
 import { createSimulatedHeadingSensor } from './simulated-heading-sensor';
 import { createSimulatedLocationSource } from './simulated-location-source';
 import { createSimulatedConnectivity } from './simulated-network';
+import { createSimulatedPermission } from './simulated-permission';
 import type { SimulatorStore } from './simulator-store';
 import { version } from '../package.json';
 import type { Clock } from '../src/domain/device';
@@ -24,6 +26,8 @@ export function createSimulatedDevice(
     locationSource: createSimulatedLocationSource(simulatorStore),
     compassSource: createSimulatedCompassSource(simulatorStore),
     HeadingSensor: createSimulatedHeadingSensor(simulatorStore, clock),
+    cameraPermission: createSimulatedPermission(simulatorStore, 'cameraPermission'),
+    CameraPreview: createSimulatedCamera(simulatorStore),
     TileMap: null,
     haptics: {
       playOnTargetPulse: () =>

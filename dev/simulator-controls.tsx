@@ -88,6 +88,7 @@ export function SimulatorControls({
       )}
       {renderSelect('Location permission', 'locationPermission', PERMISSION_STATES)}
       {renderSelect('Camera permission', 'cameraPermission', PERMISSION_STATES)}
+      {renderSelect('Camera', 'isCameraAvailable', [true, false], ['available', 'unavailable'])}
       {renderSelect('Answer to prompts', 'promptAnswer', ['granted', 'denied', 'blocked'])}
       {renderSelect('Network', 'isOnline', [true, false], ['online', 'offline'])}
       <p>

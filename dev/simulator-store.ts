@@ -18,6 +18,8 @@ export interface SimulatorState {
   locationPermission: PermissionState;
   areLocationServicesEnabled: boolean;
   cameraPermission: PermissionState;
+  /** False simulates a camera that fails to start. */
+  isCameraAvailable: boolean;
   /** The user's answer to the next permission prompt. */
   promptAnswer: 'granted' | 'denied' | 'blocked';
   isOnline: boolean;
@@ -40,6 +42,7 @@ const FRESH_INSTALL: SimulatorState = {
   locationPermission: 'undetermined',
   areLocationServicesEnabled: true,
   cameraPermission: 'undetermined',
+  isCameraAvailable: true,
   promptAnswer: 'granted',
   isOnline: true,
   hapticPulseCount: 0,

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { CameraPreviewProps } from './camera-preview-props';
 import type { HeadingSensorProps } from './heading-sensor-props';
 import type { MapRendererProps } from './map-renderer-props';
 import type { CompassSource } from '../../domain/compass';
@@ -10,6 +11,7 @@ import type {
   Connectivity,
   Haptics,
   KeepAwake,
+  Permission,
   SystemAppearance,
   SystemSettings,
 } from '../../domain/device';
@@ -31,6 +33,8 @@ export interface AppDependencies {
   locationSource: LocationSource;
   compassSource: CompassSource;
   HeadingSensor: ComponentType<HeadingSensorProps>;
+  cameraPermission: Permission;
+  CameraPreview: ComponentType<CameraPreviewProps>;
   /** `null` in a build without a map key. */
   TileMap: ComponentType<MapRendererProps> | null;
   haptics: Haptics;

@@ -1,0 +1,68 @@
+import Camera from 'lucide-react-native/icons/camera';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import type { CameraAccess } from './use-camera-access';
+import { useDependencies } from '../dependencies/dependencies-context';
+import { Button } from '../ui/button';
+import { EmptyState, type EmptyStateProps } from '../ui/empty-state';
+import { BRAND_THEME, ThemeContext } from '../ui/theme';
+
+const CAMERA_PURPOSE =
+  'Cooee labels each site over the view from your camera. Nothing is recorded.';
+
+/** Explains why the camera is not running, and offers the remedy. */
+export function CameraPrompt({ access }: { access: CameraAccess }): ReactNode {
+  const { systemSettings } = useDependencies();
+  const { status, requestAccess } = access;
+  if (status === 'checking' || status === 'granted') return null;
+
+  const requestAction = { label: 'Turn on camera', onPress: requestAccess };
+  const settingsAction = {
+    label: 'Open settings',
+    onPress: () => systemSettings.openAppSettings(),
+  };
+  const prompts: Record<typeof status, EmptyStateProps> = {
+    undetermined: {
+      icon: Camera,
+      title: 'See sites around you',
+      message: CAMERA_PURPOSE,
+      action: requestAction,
+    },
+    denied: {
+      icon: CameraOff,
+      title: 'Camera off',
+      message: CAMERA_PURPOSE,
+      action: requestAction,
+    },
+    blocked: {
+      icon: CameraOff,
+      title: 'Camera off',
+      message:
+        "Allow the camera for Cooee in your phone's settings to see sites over the view. Nothing is recorded.",
+      action: settingsAction,
+    },
+    unavailable: {
+      icon: CameraOff,
+      title: 'Camera unavailable',
+      message: "The camera didn't start. Close any other app that is using it.",
+      action: { label: 'Try again', onPress: requestAccess },
+    },
+  };
+  return (
+    <ThemeContext value={BRAND_THEME}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View>
+          <EmptyState {...prompts[status]} />
+          {status === 'denied' && <Button variant="link" {...settingsAction} style={styles.link} />}
+        </View>
+      </ScrollView>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center' },
+  link: { alignSelf: 'center', marginTop: -16 },
+});
