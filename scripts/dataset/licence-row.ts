@@ -14,6 +14,7 @@ import {
 import { COLUMNS, type SheetLayout } from './sheet-layouts';
 import type { TableRow } from './table';
 import { findTvNetwork } from './tv-networks';
+import { getBand, getFrequencyUnit, KHZ_PER_UNIT } from '../../src/domain/frequency-bands';
 import { expandMountAbbreviation } from '../../src/domain/place-name';
 import type { Polarisation, Site, Transmitter, TransmitterType } from '../../src/domain/site';
 
@@ -41,30 +42,22 @@ const STATUS = createEnumFormat<Transmitter['status']>({
   Cancelled: 'cancelled',
 });
 
-/** A frequency outside its band is usually in the wrong unit. */
-const BANDS_KHZ: Record<TransmitterType, { minimum: number; maximum: number }> = {
-  AM: { minimum: 526, maximum: 1_710 },
-  FM: { minimum: 87_500, maximum: 108_000 },
-  DAB: { minimum: 174_000, maximum: 230_000 },
-  DTV: { minimum: 174_000, maximum: 820_000 },
-};
-const KHZ_PER_UNIT = { kHz: 1, MHz: 1000 };
 const TRANSMITTER_ID_LENGTH = 12;
 
+/** A frequency outside its band is usually in the wrong unit. */
 function readFrequency(
   row: TableRow,
   type: TransmitterType,
   sheetUnit: SheetLayout['frequencyUnit'],
 ): Pick<Transmitter, 'frequencyValue' | 'frequencyUnit'> {
-  const minimum = BANDS_KHZ[type].minimum / KHZ_PER_UNIT[sheetUnit];
-  const maximum = BANDS_KHZ[type].maximum / KHZ_PER_UNIT[sheetUnit];
+  const { minimum, maximum } = getBand(type, sheetUnit);
   const format = createNumberFormat(
     `a number from ${minimum} to ${maximum} for type ${type}`,
     (value) => value >= minimum && value <= maximum,
   );
   const column = sheetUnit === 'kHz' ? COLUMNS.frequencyKhz : COLUMNS.frequencyMhz;
   const frequencyKhz = Math.round(row.readRequired(column, format) * KHZ_PER_UNIT[sheetUnit]);
-  const frequencyUnit = type === 'AM' ? 'kHz' : 'MHz';
+  const frequencyUnit = getFrequencyUnit(type);
   return { frequencyValue: frequencyKhz / KHZ_PER_UNIT[frequencyUnit], frequencyUnit };
 }
 

@@ -16,6 +16,7 @@ export function RootStack(): ReactNode {
         <Stack.Screen name="arrow" />
         <Stack.Screen name="site/[id]" />
         <Stack.Screen name="transmitter/[id]" />
+        <Stack.Screen name="site-editor" />
       </Stack.Protected>
       <Stack.Protected guard={!hasCompletedOnboarding}>
         <Stack.Screen name="onboarding" />

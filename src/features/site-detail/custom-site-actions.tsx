@@ -15,15 +15,21 @@ export function CustomSiteActions({ site }: { site: Site }): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function deleteSite(): Promise<void> {
-    setIsConfirming(false);
     try {
       await deleteCustomSite(site.id);
     } catch {
-      showToast({ tone: 'error', message: `Couldn't delete ${site.name}. Please try again.` });
+      const action = { label: 'Try again', onPress: deleteSite };
+      showToast({ tone: 'error', message: `Couldn't delete ${site.name}`, action });
       return;
     }
     showToast({ tone: 'success', message: `Deleted ${site.name}` });
-    router.back();
+  }
+
+  function confirmDeletion(): void {
+    setIsConfirming(false);
+    // Screens under this one may show the site too, so they all close before it disappears.
+    router.dismissAll();
+    void deleteSite();
   }
 
   return (
@@ -48,7 +54,7 @@ export function CustomSiteActions({ site }: { site: Site }): ReactNode {
           message={`This removes ${site.name} and its transmitters from your phone. You can't undo it.`}
           confirmLabel="Delete site"
           cancelLabel="Keep site"
-          onConfirm={deleteSite}
+          onConfirm={confirmDeletion}
           onCancel={() => setIsConfirming(false)}
         />
       )}

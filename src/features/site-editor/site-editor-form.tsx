@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { distributeCoordinatePair } from './coordinate-fields';
+import { DiscardGuard } from './discard-guard';
+import { EditorHeader } from './editor-header';
+import { SaveFailureNotice } from './save-failure-notice';
+import { SiteCard } from './site-card';
+import { TransmitterCards } from './transmitter-cards';
+import { useSaveSite } from './use-save-site';
+import { siteFormSchema, type SiteFormInput } from '../../domain/site-form';
+import type { IndexedSite } from '../../domain/site-index';
+import { Screen } from '../ui/screen';
+import { SCREEN_PADDING } from '../ui/theme';
+
+/** From the caret to the keyboard: room for the rest of the field and a three-line error. */
+const KEYBOARD_CLEARANCE = 88;
+
+interface SiteEditorFormProps {
+  defaultValues: SiteFormInput;
+  /** The site being edited. Omit it to create one. */
+  storedSite?: IndexedSite;
+}
+
+export function SiteEditorForm({ defaultValues, storedSite }: SiteEditorFormProps): ReactNode {
+  const form = useForm({ defaultValues, resolver: zodResolver(siteFormSchema) });
+  const { isDirty } = form.formState;
+  const { saveStatus, saveSite } = useSaveSite(storedSite);
+  const isSaved = saveStatus === 'saved';
+
+  // Closing from an effect lets `DiscardGuard` release the screen first.
+  useEffect(() => {
+    if (isSaved) router.back();
+  }, [isSaved]);
+
+  function submitForm(): void {
+    // Pressing Save does not blur the focused field.
+    distributeCoordinatePair(form);
+    void form.handleSubmit(saveSite)();
+  }
+
+  return (
+    <Screen>
+      <EditorHeader
+        title={storedSite ? 'Edit site' : 'New site'}
+        isSaving={saveStatus === 'saving'}
+        onSave={submitForm}
+      />
+      {saveStatus === 'failed' && <SaveFailureNotice />}
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <FormProvider {...form}>
+          <SiteCard />
+          <TransmitterCards />
+        </FormProvider>
+      </KeyboardAwareScrollView>
+      <DiscardGuard hasUnsavedChanges={isDirty && !isSaved} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 12, padding: SCREEN_PADDING, paddingTop: 0 },
+});

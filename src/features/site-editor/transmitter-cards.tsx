@@ -1,0 +1,86 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useFieldArray, useFormContext } from 'react-hook-form';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { TransmitterFields } from './transmitter-fields';
+import { createBlankTransmitterInput, isTransmitterInputBlank } from '../../domain/custom-site';
+import type { SiteFormInput } from '../../domain/site-form';
+import { Button } from '../ui/button';
+import { Card } from '../ui/card';
+import { ConfirmSheet } from '../ui/confirm-sheet';
+import { IconButton } from '../ui/icon-button';
+import { Text } from '../ui/text';
+import { TOUCH_TARGET } from '../ui/theme';
+
+/** One card for each transmitter. The last remaining one cannot be removed. */
+export function TransmitterCards(): ReactNode {
+  const { control, getValues } = useFormContext<SiteFormInput>();
+  const { fields, append, remove } = useFieldArray({ control, name: 'transmitters' });
+  const [indexToConfirm, setIndexToConfirm] = useState<number | null>(null);
+
+  function addTransmitter(): void {
+    append(createBlankTransmitterInput(getValues('transmitters').at(-1)?.type), {
+      focusName: `transmitters.${fields.length}.frequency`,
+    });
+  }
+
+  function requestRemoval(index: number): void {
+    Keyboard.dismiss();
+    if (isTransmitterInputBlank(getValues(`transmitters.${index}`))) remove(index);
+    else setIndexToConfirm(index);
+  }
+
+  function confirmRemoval(index: number): void {
+    setIndexToConfirm(null);
+    remove(index);
+  }
+
+  return (
+    <>
+      {fields.map(({ id }, index) => (
+        <Card key={id} testID="transmitter-card" style={styles.card}>
+          <View style={styles.header}>
+            <Text role="heading" variant="bodyStrong">
+              {fields.length > 1 ? `Transmitter ${index + 1}` : 'Transmitter'}
+            </Text>
+            {fields.length > 1 && (
+              <IconButton
+                icon={Trash}
+                size={20}
+                color="textSecondary"
+                label={`Remove transmitter ${index + 1}`}
+                onPress={() => requestRemoval(index)}
+              />
+            )}
+          </View>
+          <TransmitterFields index={index} />
+        </Card>
+      ))}
+      <Button variant="secondary" icon={Plus} label="Add a transmitter" onPress={addTransmitter} />
+      {indexToConfirm !== null && (
+        <ConfirmSheet
+          title={`Remove transmitter ${indexToConfirm + 1}?`}
+          message="Its frequency and other details go with it."
+          confirmLabel="Remove"
+          cancelLabel="Keep it"
+          onConfirm={() => confirmRemoval(indexToConfirm)}
+          onCancel={() => setIndexToConfirm(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 12, padding: 16, paddingTop: 4 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: TOUCH_TARGET,
+    marginRight: -12,
+    marginBottom: -12,
+  },
+});
