@@ -1,0 +1,31 @@
+import { createSearchKey } from './search-key';
+import type { IndexedSite, SiteIndex } from './site-index';
+import { searchSites } from './site-search';
+import type { Town } from './town';
+
+export interface MapSearchResults {
+  sites: IndexedSite[];
+  towns: Town[];
+}
+
+/** Exact names first, then names that start with `key`, then the rest, each in its given order. */
+function rankByName<Match extends { nameKey: string }>(matches: Match[], key: string): Match[] {
+  return [
+    ...matches.filter(({ nameKey }) => nameKey === key),
+    ...matches.filter(({ nameKey }) => nameKey !== key && nameKey.startsWith(key)),
+    ...matches.filter(({ nameKey }) => !nameKey.startsWith(key)),
+  ];
+}
+
+export function searchMap(
+  siteIndex: SiteIndex,
+  towns: readonly Town[],
+  query: string,
+): MapSearchResults {
+  const key = createSearchKey(query);
+  const matchingTowns = key === '' ? [] : towns.filter(({ nameKey }) => nameKey.includes(key));
+  return {
+    sites: rankByName(searchSites(siteIndex, query), key),
+    towns: rankByName(matchingTowns, key),
+  };
+}
