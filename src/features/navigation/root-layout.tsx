@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { Toaster } from 'sonner-native';
 
 import { RemovedFavouritesSheet } from './removed-favourites-sheet';
 import { RootStack } from './root-stack';
@@ -10,6 +9,7 @@ import { LocationProvider } from '../location/location-provider';
 import { AppearanceProvider } from '../preferences/appearance-provider';
 import { PreferencesProvider } from '../preferences/preferences-provider';
 import { SitesProvider } from '../sites/sites-provider';
+import { ToastHost } from '../ui/toast';
 
 /** Puts the tabs under a screen that a link opens, so that Back always has a destination. */
 export const ROOT_LAYOUT_SETTINGS = { anchor: '(tabs)' };
@@ -35,7 +35,7 @@ export function RootLayout(): ReactNode {
             <RootStack />
             <RemovedFavouritesSheet />
           </StartupGuard>
-          <Toaster />
+          <ToastHost />
         </StoreProviders>
       </KeyboardProvider>
     </GestureHandlerRootView>
