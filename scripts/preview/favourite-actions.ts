@@ -1,0 +1,42 @@
+import type { Locator, Page } from 'playwright-core';
+
+const DRAG_STEP_COUNT = 12;
+
+/** Stars the first Nearby search result for each of `siteNames`, then opens Favourites. */
+export async function addFavourites(page: Page, siteNames: readonly string[]): Promise<void> {
+  for (const siteName of siteNames) {
+    await page.getByRole('searchbox').fill(siteName);
+    await page.getByRole('button', { name: `Nearest match: ${siteName}` }).waitFor();
+    await page
+      .getByRole('button', { name: `Add ${siteName} to favourites` })
+      .first()
+      .click();
+    await page.getByRole('button', { name: `Remove ${siteName} from favourites` }).waitFor();
+  }
+  await page.getByRole('tab', { name: 'Favourites' }).click();
+  await page.getByText('Tap a site to point to it').waitFor();
+}
+
+export function getFavouriteRows(page: Page): Locator {
+  const heading = page.getByRole('heading', { name: 'Favourites', exact: true });
+  return page.getByTestId('screen').filter({ has: heading }).getByTestId('site-row');
+}
+
+/** Drags a finger from the middle of a favourite by `offsetX`. The returned function lifts it. */
+export async function dragFavourite(
+  page: Page,
+  siteName: string,
+  offsetX: number,
+): Promise<() => Promise<unknown>> {
+  const bounds = await getFavouriteRows(page).filter({ hasText: siteName }).boundingBox();
+  if (!bounds) throw new Error(`The row for siteName "${siteName}" is not visible`);
+  const x = bounds.x + bounds.width / 2;
+  const y = bounds.y + bounds.height / 2;
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
+  for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
+    const touchPoints = [{ x: x + (offsetX * step) / DRAG_STEP_COUNT, y }];
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+  }
+  return () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}

@@ -1,0 +1,40 @@
+import type { Scene } from './scene';
+import { addFavourites, dragFavourite } from '../preview/favourite-actions';
+import { setSimulatorState } from '../preview/preview-page';
+
+const SITE_NAMES = ['Mount Dandenong', 'Selby', 'Mount Tassie', 'Mount Coot-tha'];
+
+/** Runs `scene` on the Favourites tab, after starring `SITE_NAMES`. */
+function createListScene(scene: Scene): Scene {
+  return {
+    ...scene,
+    preferences: { listRadiusKm: null },
+    prepare: async (page) => {
+      await addFavourites(page, SITE_NAMES);
+      await scene.prepare?.(page);
+    },
+  };
+}
+
+export const scenes: Scene[] = [
+  { name: 'favourites-empty', route: '/favourites', expectedText: 'Star a site to keep it here.' },
+  createListScene({ name: 'favourites', expectedText: 'Swipe a site left' }),
+  createListScene({
+    name: 'favourites-swipe',
+    prepare: (page) => dragFavourite(page, 'Selby', -150),
+    expectedText: 'Remove',
+  }),
+  createListScene({
+    name: 'favourites-undo',
+    prepare: (page) => page.getByRole('button', { name: 'Remove Selby' }).click(),
+    expectedText: 'Undo',
+  }),
+  createListScene({
+    name: 'favourites-location-off',
+    prepare: async (page) => {
+      await setSimulatorState(page, { locationPermission: 'blocked' });
+      await page.reload();
+    },
+    expectedText: 'Location off',
+  }),
+];

@@ -1,0 +1,108 @@
+import Star from 'lucide-react-native/icons/star';
+import StarOff from 'lucide-react-native/icons/star-off';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { useRemoveFavourite } from './use-remove-favourite';
+import type { Favourite } from '../../domain/site';
+import type { IndexedSite } from '../../domain/site-index';
+import { usePosition } from '../location/location-provider';
+import { showFavouriteError } from '../sites/favourite-button';
+import { openArrow } from '../sites/site-routes';
+import { SiteRow } from '../sites/site-row';
+import { Icon } from '../ui/icon';
+import { IconButton } from '../ui/icon-button';
+import { Text } from '../ui/text';
+import { useTheme } from '../ui/theme';
+
+/** A shorter swipe, in points, returns the row. */
+const REMOVAL_THRESHOLD = 112;
+/** Removal waits for the spring to settle, and a quarter of the default mass halves that time. */
+const SPRING_OPTIONS = { mass: 0.5 };
+
+/** Fills the row, so that opening it slides the whole row out of view. */
+function RemovalBackground(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden style={[styles.removal, { backgroundColor: colors.error }]}>
+      <Text variant="labelStrong" color="onAccent">
+        Remove
+      </Text>
+      <Icon icon={StarOff} color="onAccent" />
+    </View>
+  );
+}
+
+interface FavouriteRowProps {
+  favourite: Favourite;
+  site: IndexedSite;
+}
+
+export function FavouriteRow({ favourite, site }: FavouriteRowProps): ReactNode {
+  const { colors } = useTheme();
+  const position = usePosition();
+  const removeFavourite = useRemoveFavourite();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  // The row moves with the pointer, so a swipe ends inside it, as a press does.
+  const [isSwiping, setIsSwiping] = useState(false);
+
+  async function removeRow(): Promise<void> {
+    try {
+      await removeFavourite(favourite, site.name);
+    } catch {
+      swipeableRef.current?.close();
+      showFavouriteError();
+    }
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      rightThreshold={REMOVAL_THRESHOLD}
+      overshootRight={false}
+      animationOptions={SPRING_OPTIONS}
+      childrenContainerStyle={{ backgroundColor: colors.surface }}
+      renderRightActions={() => <RemovalBackground />}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
+      onSwipeableOpen={removeRow}
+    >
+      <SiteRow
+        site={site}
+        origin={position}
+        accessibilityHint="Points the arrow to this site"
+        accessibilityActions={[{ name: 'remove', label: 'Remove from favourites' }]}
+        onAccessibilityAction={({ nativeEvent }) => {
+          if (nativeEvent.actionName === 'remove') void removeRow();
+        }}
+        onPress={() => {
+          if (!isSwiping) openArrow(site.id);
+        }}
+        accessory={
+          <IconButton
+            icon={Star}
+            size={22}
+            color="accent"
+            isFilled
+            label={`Remove ${site.name} from favourites`}
+            onPress={() => {
+              if (!isSwiping) void removeRow();
+            }}
+          />
+        }
+      />
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  removal: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 8,
+    paddingHorizontal: 16,
+  },
+});

@@ -1,0 +1,86 @@
+import { router, useScrollToTop } from 'expo-router';
+import MoveLeft from 'lucide-react-native/icons/move-left';
+import Star from 'lucide-react-native/icons/star';
+import { useRef, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { FavouriteRow } from './favourite-row';
+import { LocationNotice } from '../location/location-notice';
+import { useSiteIndex, useSitesStore } from '../sites/sites-provider';
+import { CardSegment } from '../ui/card';
+import { EmptyState } from '../ui/empty-state';
+import { TabHeader } from '../ui/headers';
+import { Hint } from '../ui/hint';
+import { Screen } from '../ui/screen';
+import { Text } from '../ui/text';
+import { SCREEN_PADDING } from '../ui/theme';
+
+function ListHeader(): ReactNode {
+  return (
+    <View style={styles.header}>
+      <LocationNotice />
+      <Text variant="caption" color="textSecondary">
+        Tap a site to point to it
+      </Text>
+    </View>
+  );
+}
+
+function SwipeHint(): ReactNode {
+  return (
+    <Hint icon={MoveLeft} style={styles.hint}>
+      Swipe a site left to remove it
+    </Hint>
+  );
+}
+
+function NoFavourites(): ReactNode {
+  return (
+    <EmptyState
+      icon={Star}
+      title="No favourites yet"
+      message="Star a site to keep it here."
+      action={{ label: 'Find nearby sites', onPress: () => router.navigate('/') }}
+    />
+  );
+}
+
+export function FavouritesScreen(): ReactNode {
+  const { siteById } = useSiteIndex();
+  const favourites = useSitesStore((state) => state.favourites);
+  const listRef = useRef<FlatList>(null);
+  useScrollToTop(listRef);
+
+  const rows = favourites.flatMap((favourite) => {
+    const site = siteById.get(favourite.siteId);
+    return site ? [{ favourite, site }] : [];
+  });
+  const hasRows = rows.length > 0;
+  return (
+    <Screen isTab>
+      <TabHeader title="Favourites" />
+      {/* FlashList would recycle a swiped-open row for another site. */}
+      <FlatList
+        ref={listRef}
+        data={rows}
+        keyExtractor={({ site }) => site.id}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={hasRows ? ListHeader : null}
+        ListFooterComponent={hasRows ? SwipeHint : null}
+        ListEmptyComponent={NoFavourites}
+        renderItem={({ item, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
+            <FavouriteRow {...item} />
+          </CardSegment>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_PADDING },
+  header: { gap: 16, paddingTop: 4, paddingBottom: 8 },
+  // The bottom padding lets the last row scroll clear of a toast.
+  hint: { justifyContent: 'center', paddingTop: 16, paddingBottom: 48 },
+});

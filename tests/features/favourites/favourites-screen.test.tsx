@@ -1,0 +1,124 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { LOCALITIES } from '../../../dev/localities';
+import { CURRENT_DATASET, CUSTOM_SITE } from '../../data/sample-records';
+import { pressControl, settleApp } from '../../support/render-app';
+import { rejectWrites, renderWithSavedSites } from '../../support/saved-sites';
+import { getRowLabels } from '../../support/screen-queries';
+
+const FIRST_SITE = CURRENT_DATASET.sites[5];
+const LAST_SITE = CURRENT_DATASET.sites[0];
+const ALL_NAMES = [FIRST_SITE.name, 'Hill test', LAST_SITE.name];
+const WRITE_ERROR = /change your favourites/;
+
+function renderFavourites(options = {}) {
+  return renderWithSavedSites({
+    route: '/favourites',
+    simulatorState: { position: LOCALITIES.Sydney },
+    customSites: [CUSTOM_SITE],
+    favouriteSites: [FIRST_SITE, CUSTOM_SITE, LAST_SITE],
+    ...options,
+  });
+}
+
+function getRowNames() {
+  return getRowLabels().map((label) => label.split(',')[0]);
+}
+
+function pressStar(site) {
+  return pressControl(`Remove ${site.name} from favourites`);
+}
+
+describe('the list', () => {
+  test('is in the order added', async () => {
+    await renderFavourites();
+    expect(getRowNames()).toEqual(ALL_NAMES);
+  });
+
+  test('shows distance and bearing', async () => {
+    await renderFavourites({ favouriteSites: [CUSTOM_SITE] });
+    expect(screen.getByText('24.2 km')).toBeVisible();
+    expect(screen.getByText('233° SW')).toBeVisible();
+  });
+
+  test.each([FIRST_SITE, CUSTOM_SITE])('opens Arrow for a tapped $source site', async (site) => {
+    await renderFavourites();
+    await pressControl(new RegExp(`^${site.name},`));
+    expect(screen).toHavePathname('/arrow');
+    expect(screen).toHaveSearchParams({ siteId: site.id });
+  });
+
+  test('keeps its rows, without distances, when location is off', async () => {
+    await renderFavourites({ simulatorState: { locationPermission: 'blocked' } });
+    expect(screen.getByText('Location off')).toBeVisible();
+    expect(getRowNames()).toEqual(ALL_NAMES);
+    expect(screen.queryByText(/\d km$/)).toBeNull();
+  });
+});
+
+describe('the empty state', () => {
+  test('replaces the last removed favourite', async () => {
+    await renderFavourites({ favouriteSites: [CUSTOM_SITE] });
+    await pressStar(CUSTOM_SITE);
+    expect(screen.getByText('Star a site to keep it here.')).toBeVisible();
+  });
+
+  test('leads to Nearby', async () => {
+    await renderFavourites({ favouriteSites: [] });
+    await pressControl('Find nearby sites');
+    expect(screen).toHavePathname('/');
+  });
+});
+
+describe('removal', () => {
+  test('survives a restart', async () => {
+    const { restartApp } = await renderFavourites();
+    await pressStar(CUSTOM_SITE);
+    await restartApp('/favourites');
+    expect(getRowNames()).toEqual([FIRST_SITE.name, LAST_SITE.name]);
+  });
+
+  test('is an accessibility action of the row', async () => {
+    await renderFavourites();
+    const row = screen.getByRole('button', { name: /^Hill test,/ });
+    const [{ name: actionName }] = row.props.accessibilityActions;
+    fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } });
+    await settleApp();
+    expect(getRowNames()).toEqual([FIRST_SITE.name, LAST_SITE.name]);
+  });
+
+  test('reports a failed write and keeps the row', async () => {
+    const { database } = await renderFavourites();
+    await rejectWrites(database);
+    await pressStar(CUSTOM_SITE);
+    expect(screen.getByTestId('toast')).toHaveTextContent(WRITE_ERROR);
+    expect(getRowNames()).toEqual(ALL_NAMES);
+  });
+});
+
+describe('Undo', () => {
+  test('restores the row at its index', async () => {
+    await renderFavourites();
+    await pressStar(CUSTOM_SITE);
+    await pressControl('Undo');
+    expect(getRowNames()).toEqual(ALL_NAMES);
+  });
+
+  test('is offered for each of two consecutive removals', async () => {
+    await renderFavourites();
+    await pressStar(FIRST_SITE);
+    await pressStar(CUSTOM_SITE);
+    for (const button of screen.getAllByRole('button', { name: 'Undo' })) fireEvent.press(button);
+    await settleApp();
+    expect(getRowNames()).toEqual(ALL_NAMES);
+  });
+
+  test('reports a failed write and restores nothing', async () => {
+    const { database } = await renderFavourites();
+    await pressStar(CUSTOM_SITE);
+    await rejectWrites(database);
+    await pressControl('Undo');
+    expect(screen.getByTestId('toast')).toHaveTextContent(WRITE_ERROR);
+    expect(getRowNames()).toEqual([FIRST_SITE.name, LAST_SITE.name]);
+  });
+});

@@ -1,0 +1,41 @@
+import { renderApp } from './render-app';
+import { createSqliteSiteRepository } from '../../src/data/sqlite-site-repository';
+import { CURRENT_DATASET, CUSTOM_TRANSMITTERS } from '../data/sample-records';
+
+/**
+ * `renderApp` on the ten sites of `CURRENT_DATASET`, relaunched after storing `customSites` and
+ * then starring `favouriteSites` in order.
+ */
+export async function renderWithSavedSites({
+  route = '/',
+  customSites = [],
+  favouriteSites = [],
+  dependencies = {},
+  ...options
+}) {
+  const app = await renderApp({
+    ...options,
+    route: '/favourites',
+    dependencies: { loadBundledDataset: () => CURRENT_DATASET, ...dependencies },
+  });
+  const repository = await createSqliteSiteRepository(app.database);
+  for (const site of customSites) {
+    const transmitter = { ...CUSTOM_TRANSMITTERS[0], id: `${site.id}-a`, siteId: site.id };
+    await repository.saveCustomSite(site, [transmitter]);
+  }
+  for (const [index, site] of favouriteSites.entries()) {
+    await repository.addFavourite({ siteId: site.id, addedAt: new Date(index).toISOString() });
+  }
+  await app.restartApp(route);
+  return app;
+}
+
+/** Makes SQLite reject every later write to `database`. */
+export function rejectWrites(database) {
+  return database.execAsync('PRAGMA query_only = ON');
+}
+
+/** The `dependencies` of a build whose "Update data" downloads `dataset`. */
+export function serveDataset(dataset) {
+  return { datasetClient: { downloadDataset: async () => dataset } };
+}
