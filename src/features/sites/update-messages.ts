@@ -1,4 +1,11 @@
-import type { UpdateFailureReason, UpdateResult } from '../../domain/dataset-update';
+import type {
+  UpdateFailureReason,
+  UpdateProgress,
+  UpdateResult,
+} from '../../domain/dataset-update';
+import { formatDate, formatList } from '../../domain/format';
+
+const BYTES_PER_MEGABYTE = 1_000_000;
 
 const FAILURE_MESSAGES: Record<UpdateFailureReason, string> = {
   network: 'Couldn’t download the update. Check your internet connection and try again.',
@@ -13,10 +20,25 @@ const FAILURE_MESSAGES: Record<UpdateFailureReason, string> = {
   storage: 'Couldn’t save the update. Check that your phone has free space and try again.',
 };
 
+function formatMegabytes(byteCount: number): string {
+  return `${(byteCount / BYTES_PER_MEGABYTE).toFixed(1)} MB`;
+}
+
+export function describeUpdateProgress({
+  phase,
+  receivedBytes,
+  totalBytes,
+}: UpdateProgress): string {
+  if (phase === 'saving') return 'Saving…';
+  if (receivedBytes === 0) return 'Connecting…';
+  const received = `Downloaded ${formatMegabytes(receivedBytes)}`;
+  return totalBytes === null ? received : `${received} of ${formatMegabytes(totalBytes)}`;
+}
+
 export function describeUpdateResult(result: UpdateResult): string {
   switch (result.status) {
     case 'updated':
-      return `Transmitter data updated to version ${result.datasetMeta.version}.`;
+      return `Transmitter data updated to the ${formatDate(result.datasetMeta.publishedAt)} edition.`;
     case 'up-to-date':
       return 'Your transmitter data is up to date.';
     case 'not-configured':
@@ -31,6 +53,5 @@ export function describeRemovedFavourites(names: readonly string[]): string {
   if (names.length === 1) {
     return `1 favourite was removed because its site is no longer listed: ${names[0]}.`;
   }
-  const nameList = `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
-  return `${names.length} favourites were removed because their sites are no longer listed: ${nameList}.`;
+  return `${names.length} favourites were removed because their sites are no longer listed: ${formatList(names)}.`;
 }

@@ -1,0 +1,49 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from 'expo-router/testing-library';
+
+import { PREFERENCES_KEY } from '../../../src/data/preferences-repository';
+import { pressControl } from '../../support/render-app';
+import { renderWithSavedSites } from '../../support/saved-sites';
+
+const route = '/settings';
+
+test('distance units are kilometres', async () => {
+  await renderWithSavedSites({ route });
+  expect(screen.getByLabelText('Distance units: Kilometres')).toBeVisible();
+});
+
+test('a build without a tile map has no offline map switch', async () => {
+  await renderWithSavedSites({ route, dependencies: { TileMap: null } });
+  expect(screen.queryByRole('switch')).toBeNull();
+});
+
+test('the offline map switch survives a restart', async () => {
+  const { restartApp } = await renderWithSavedSites({
+    route,
+    dependencies: { TileMap: () => null },
+  });
+  await pressControl('Always use offline map', 'switch');
+  await restartApp(route);
+  expect(screen.getByRole('switch')).toBeChecked();
+});
+
+test('a failed preference write is reported', async () => {
+  await renderWithSavedSites({ route });
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('Storage is full'));
+  await pressControl('Dark', 'radio');
+  expect(screen.getByTestId('toast')).toHaveTextContent(/lasts only until you close Cooee/);
+});
+
+test('an invalid stored appearance falls back to System', async () => {
+  await renderWithSavedSites({ route, preferences: { appearance: 'sepia' } });
+  expect(screen.getByRole('radio', { name: 'System' })).toBeChecked();
+});
+
+test('stored preferences that are not JSON fall back to the defaults', async () => {
+  const { restartApp } = await renderWithSavedSites({ route });
+  await AsyncStorage.setItem(PREFERENCES_KEY, '{"appearance":"dark"');
+  await restartApp();
+  await pressControl('Continue');
+  await pressControl('Settings', 'tab');
+  expect(screen.getByRole('radio', { name: 'System' })).toBeChecked();
+});
