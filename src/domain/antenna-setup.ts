@@ -80,9 +80,12 @@ export function chooseMounting(channels: readonly Channel[]): Mounting {
     channels.filter((channel) => isReceivedWith(channel, polarisation)).length;
   const horizontalCount = countReceived('H');
   const verticalCount = countReceived('V');
-  if (horizontalCount + verticalCount === 0) return 'unknown';
-  if (countReceived('M') === channels.length) return 'M';
-  if (Math.min(horizontalCount, verticalCount) === channels.length) return 'both';
+  const knownCount = channels.filter(({ transmitters }) =>
+    transmitters.some(({ polarisation }) => polarisation !== null),
+  ).length;
+  if (knownCount === 0) return 'unknown';
+  if (countReceived('M') === knownCount) return 'M';
+  if (Math.min(horizontalCount, verticalCount) === knownCount) return 'both';
   return horizontalCount >= verticalCount ? 'H' : 'V';
 }
 

@@ -7,7 +7,7 @@ function getLocalIsoDate(date: Date): string {
   return new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
 }
 
-export function getLicenceState(transmitter: Transmitter, currentDate: Date): LicenceState {
+function getLicenceState(transmitter: Transmitter, currentDate: Date): LicenceState {
   const { status, startDate, expiryDate } = transmitter;
   if (status === 'expired' || status === 'cancelled') return 'ended';
   if (expiryDate !== null && expiryDate < getLocalIsoDate(currentDate)) return 'ended';

@@ -6,7 +6,7 @@ const SEPARATORS = /[\s!-/:-@[-`{-~\u2010-\u2027]+/g;
 
 function removeAccents(text: string): string {
   // On Android, Hermes implements `normalize` with a call into Java: skip it for ASCII text.
-  return NON_ASCII.test(text) ? text.normalize('NFD').replace(COMBINING_ACCENTS, '') : text;
+  return NON_ASCII.test(text) ? text.normalize('NFKD').replace(COMBINING_ACCENTS, '') : text;
 }
 
 /** Folds `text` for comparison: "Mt. Coot-tha" and "mount coottha" give the same key. */

@@ -11,12 +11,18 @@ interface ParsedQuery {
   /** Text to find verbatim in a name, for a query whose punctuation carries its meaning. */
   literalText: string | null;
   /** The typed digits are a prefix: "105" covers [105, 106) and "105.7" covers [105.7, 105.8). */
-  frequencyRange: { min: number; max: number } | null;
+  frequencyRange: { min: number; max: number; unit: Transmitter['frequencyUnit'] | null } | null;
 }
 
 export type SearchMatch =
   | { field: 'name' | 'officialName' | 'licenceArea' }
   | { field: 'transmitter'; transmitter: Transmitter };
+
+/** `unitText` is a unit or a band, and may be partly typed. */
+function parseUnit(unitText: string | undefined): Transmitter['frequencyUnit'] | null {
+  if (unitText === undefined) return null;
+  return /^[ak]/i.test(unitText) ? 'kHz' : 'MHz';
+}
 
 function parseQuery(query: string): ParsedQuery {
   const text = query.trim();
@@ -30,10 +36,14 @@ function parseQuery(query: string): ParsedQuery {
     return { keys, literalText: null, frequencyRange: null };
   }
 
-  const [, , integerDigits, decimalSeparator, fractionDigits = ''] = frequencyMatch;
+  const [, prefix, integerDigits, decimalSeparator, fractionDigits = '', suffix] = frequencyMatch;
   const scale = 10 ** fractionDigits.length;
   const scaledValue = Number(integerDigits + fractionDigits);
-  const frequencyRange = { min: scaledValue / scale, max: (scaledValue + 1) / scale };
+  const frequencyRange = {
+    min: scaledValue / scale,
+    max: (scaledValue + 1) / scale,
+    unit: parseUnit(suffix ?? prefix),
+  };
   // The key of "105.7" would match the street number 1057.
   return decimalSeparator
     ? { keys: [], literalText: text, frequencyRange }
@@ -52,9 +62,10 @@ function findByFrequency(
   { frequencyRange }: ParsedQuery,
 ): Transmitter | undefined {
   if (frequencyRange === null) return undefined;
-  const { min, max } = frequencyRange;
+  const { min, max, unit } = frequencyRange;
   return site.transmitters.find(
-    ({ frequencyValue }) => frequencyValue >= min && frequencyValue < max,
+    ({ frequencyValue, frequencyUnit }) =>
+      frequencyValue >= min && frequencyValue < max && (unit === null || unit === frequencyUnit),
   );
 }
 

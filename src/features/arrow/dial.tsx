@@ -9,6 +9,7 @@ import { CompassRose, DIAL_VIEW_BOX } from './compass-rose';
 import { OnTargetSwitch } from './on-target-switch';
 import type { Guidance } from './use-guidance';
 import { ArrowGlyph, BearingRotation } from '../heading/bearing-arrow';
+import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { useTheme, type ColorToken } from '../ui/theme';
 

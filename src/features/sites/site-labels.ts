@@ -14,6 +14,8 @@ import type { Polarisation, Transmitter } from '../../domain/site';
 import type { IndexedSite } from '../../domain/site-index';
 import { findSearchMatch } from '../../domain/site-search';
 
+const MAX_SUBTITLE_FREQUENCY_COUNT = 2;
+
 export const IN_BAND_LINK_WARNING =
   'This is a relay link to another transmitter, not a service for viewers.';
 
@@ -56,11 +58,20 @@ export function describeOffset(origin: Coordinates, destination: Coordinates): s
   return `${distance} ${formatDirection(calculateBearingDeg(origin, destination))}`;
 }
 
+/** Small masts can share even their official name, and an AM standby mast also its frequency. */
+function listSmallMastDetails({ transmitters }: IndexedSite): string[] {
+  if (transmitters.length > MAX_SUBTITLE_FREQUENCY_COUNT) return [];
+  const frequencies = [...new Set(transmitters.map(formatFrequency))];
+  const amMastHeightM = transmitters.find(({ type }) => type === 'AM')?.antennaHeightM;
+  return amMastHeightM ? [...frequencies, `${amMastHeightM} m mast`] : frequencies;
+}
+
 /** Tells apart sites that share a short name. The area is left out when it repeats that name. */
 export function getSiteSubtitle(site: IndexedSite): string {
   if (site.officialName === null) return formatCoordinates(site);
   const repeatsName = createSearchKey(site.licenceArea ?? '') === site.nameKey;
-  return joinDetails(!repeatsName && describeSiteArea(site), site.officialName);
+  const mastDetails = site.isNameShared ? listSmallMastDetails(site) : [];
+  return joinDetails(...mastDetails, !repeatsName && describeSiteArea(site), site.officialName);
 }
 
 /** The subtitle of a search result, which leads with whatever matched `query`. */
