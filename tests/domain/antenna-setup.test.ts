@@ -1,0 +1,91 @@
+import { createAntennaSetup } from '../../src/domain/antenna-setup';
+
+function createTvTransmitter(tvNetwork, frequencyValue, polarisation, powerWatts = 100) {
+  return {
+    id: `${frequencyValue}${polarisation}`,
+    type: 'DTV',
+    tvNetwork,
+    callSign: null,
+    licencePurpose: null,
+    frequencyValue,
+    polarisation,
+    powerWatts,
+  };
+}
+
+function createFmSetup(...polarisations) {
+  return createAntennaSetup(
+    polarisations.map((polarisation, index) => ({
+      ...createTvTransmitter(null, 90 + index, polarisation),
+      type: 'FM',
+    })),
+  );
+}
+
+function listFrequencies(channels) {
+  return channels.map((channel) => channel.strongestTransmitter.frequencyValue);
+}
+
+test('a channel that two masts carry is listed once', () => {
+  const setup = createAntennaSetup([
+    createTvTransmitter('ABC', 226.5, 'H'),
+    createTvTransmitter('SBS', 184.5, 'H'),
+    createTvTransmitter('ABC', 226.5, 'H'),
+  ]);
+  expect(listFrequencies(setup.channels)).toEqual([184.5, 226.5]);
+});
+
+test('a weaker copy of a network on the other band needs no combination antenna', () => {
+  const setup = createAntennaSetup([
+    createTvTransmitter('ABC', 177.5, 'H', 0.01),
+    createTvTransmitter('ABC', 536.5, 'V', 340),
+  ]);
+  expect(setup).toMatchObject({ bands: ['UHF'], mounting: 'V', exceptions: [] });
+});
+
+test('a community channel on the other band is an exception', () => {
+  const setup = createAntennaSetup([
+    createTvTransmitter('ABC', 226.5, 'H'),
+    createTvTransmitter(null, 557.625, 'H'),
+  ]);
+  expect(setup.bands).toEqual(['VHF']);
+  expect(listFrequencies(setup.exceptions)).toEqual([557.625]);
+});
+
+test('a network with the minority polarisation is an exception', () => {
+  const setup = createAntennaSetup([
+    createTvTransmitter('ABC', 600, 'H'),
+    createTvTransmitter('SBS', 607, 'V'),
+    createTvTransmitter('Nine', 614, 'V'),
+  ]);
+  expect(setup.mounting).toBe('V');
+  expect(listFrequencies(setup.exceptions)).toEqual([600]);
+});
+
+test('every channel in both polarisations gives "both"', () => {
+  const setup = createAntennaSetup([
+    createTvTransmitter('ABC', 600, 'H'),
+    createTvTransmitter('ABC', 600, 'V'),
+  ]);
+  expect(setup.mounting).toBe('both');
+});
+
+test('one channel in both polarisations follows the other channels', () => {
+  const setup = createAntennaSetup([
+    createTvTransmitter('ABC', 600, 'H'),
+    createTvTransmitter('ABC', 600, 'V', 3000),
+    createTvTransmitter('SBS', 607, 'H'),
+  ]);
+  expect(setup).toMatchObject({ mounting: 'H', exceptions: [] });
+});
+
+test.each([
+  [['M', 'M'], 'M'],
+  [['M', 'M', 'V'], 'V'],
+  [['H'], 'H'],
+  [[null], 'unknown'],
+  [['M', null], 'M'],
+  [['V', null], 'V'],
+])('FM polarisations %j give mounting %s', (polarisations, expectedMounting) => {
+  expect(createFmSetup(...polarisations).mounting).toBe(expectedMounting);
+});
