@@ -1,9 +1,9 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { createSqlJsDatabase } from '../../dev/sql-js-database';
 import { loadBundledDataset } from '../../src/data/bundled-dataset';
 import { openDeviceSiteRepository } from '../../src/data/device-site-repository';
 import { buildSiteIndex } from '../../src/domain/site-index';
-import { createSqlJsDatabase } from '../support/sql-js-database';
 
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 

@@ -18,7 +18,7 @@ import {
   launchStore,
   readDatabaseSnapshot,
 } from './store-harness';
-import { createSqlJsDatabase } from '../support/sql-js-database';
+import { createSqlJsDatabase } from '../../dev/sql-js-database';
 
 /** Over 500 sites, so that both tables take several INSERT statements. */
 const LARGE_DATASET = createDatasetSlice(2, 504, '2026-12-15');

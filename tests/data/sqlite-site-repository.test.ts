@@ -9,9 +9,9 @@ import {
   RETAINED_SITE,
 } from './sample-records';
 import { interceptStatements, readDatabaseSnapshot } from './store-harness';
+import { createSqlJsDatabase } from '../../dev/sql-js-database';
 import { createSqliteSiteRepository } from '../../src/data/sqlite-site-repository';
 import { DATASET_SCHEMA_VERSION, parseDataset } from '../../src/domain/dataset';
-import { createSqlJsDatabase } from '../support/sql-js-database';
 
 /** Users' phones hold databases like this file, so it must never be regenerated. */
 const VERSION_1_BYTES = readFileSync(join(__dirname, '../fixtures/database-version-1.sqlite'));

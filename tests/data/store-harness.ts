@@ -5,10 +5,10 @@ import {
   REMOVED_SITE,
   RETAINED_SITE,
 } from './sample-records';
+import { createSqlJsDatabase } from '../../dev/sql-js-database';
 import { createSqliteSiteRepository } from '../../src/data/sqlite-site-repository';
 import { buildSiteIndex } from '../../src/domain/site-index';
 import { createSitesStore } from '../../src/features/sites/sites-store';
-import { createSqlJsDatabase } from '../support/sql-js-database';
 
 /** Creates and loads a store over `database`, as an app launch does. */
 export async function launchStore(database, dependencies = {}) {

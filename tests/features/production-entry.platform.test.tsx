@@ -8,11 +8,11 @@ import { AppRegistry, Platform } from 'react-native';
 import { makeMutable, useAnimatedSensor } from 'react-native-reanimated';
 
 import { LOCALITIES } from '../../dev/localities';
+import { createSqlJsDatabase } from '../../dev/sql-js-database';
 import { vectors } from '../fixtures/attitude-vectors.json';
 import { mockAppState } from '../support/app-lifecycle';
 import { emitNativeEvent, nativeLocation } from '../support/fake-expo-location-module';
 import { pressControl, settleApp } from '../support/render-app';
-import { createSqlJsDatabase } from '../support/sql-js-database';
 
 // On import, this package opens a socket to the Metro server.
 jest.mock('@expo/metro-runtime', () => ({}));

@@ -3,10 +3,10 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import { toast } from 'sonner-native';
 
 import { advanceTime, mockAppState } from './app-lifecycle';
-import { createSqlJsDatabase } from './sql-js-database';
 import { createSimulatedDevice } from '../../dev/simulated-device';
 import { simulateNetworkLoss } from '../../dev/simulated-network';
 import { createSimulatorStore } from '../../dev/simulator-store';
+import { createSqlJsDatabase } from '../../dev/sql-js-database';
 import { loadBundledDataset } from '../../src/data/bundled-dataset';
 import { asyncStoragePreferencesRepository } from '../../src/data/preferences-repository';
 import { createSqliteSiteRepository } from '../../src/data/sqlite-site-repository';
