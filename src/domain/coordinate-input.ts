@@ -7,8 +7,9 @@ export type CoordinateTexts = Record<Axis, string>;
 /** Brackets around a pair, and the comma left over when half of one is copied. */
 const ENCLOSING_PUNCTUATION = /^(?:[([] ?|, )| ?[)\],]$/g;
 const PAIR_SEPARATOR = / ?[,;/] ?| /g;
-/** After a space, only these marks distinguish a second coordinate from minutes or seconds. */
-const SECOND_COORDINATE_MARK = /[A-Z°+-]|^\d{3}/;
+const HEMISPHERE = /(^|[^A-Z])([NSEW]|NORTH|SOUTH|EAST|WEST)([^A-Z]|$)/;
+/** "151, 21" may have a decimal comma, and "34 75" mistyped minutes. "-34, 151" is a pair. */
+const MISTYPED_SINGLE_COORDINATE = /^[+-]?(\d+,\d+|(\d+,|[\d.]+°?) \d\d?(\.\d+)?)$/;
 /** About one metre. */
 const DECIMAL_PLACES = 5;
 
@@ -24,12 +25,23 @@ function isValidPair({ latitude, longitude }: CoordinateTexts): boolean {
   return isValidDegrees(latitude, 'latitude') && isValidDegrees(longitude, 'longitude');
 }
 
+function countNumbers(text: string): number {
+  return text.match(/\d[\d.,]*/g)?.length ?? 0;
+}
+
+/** Without this check, the mistyped longitude "151 12 36 S" would split into a valid pair. */
+function haveSameNotation([firstText, secondText]: [string, string]): boolean {
+  return (
+    countNumbers(firstText) === countNumbers(secondText) &&
+    HEMISPHERE.test(firstText) === HEMISPHERE.test(secondText)
+  );
+}
+
 function listSplits(text: string): [string, string][] {
-  return [...text.matchAll(PAIR_SEPARATOR)].flatMap(({ 0: separator, index }) => {
-    const secondText = text.slice(index + separator.length);
-    const isBoundary = separator !== ' ' || SECOND_COORDINATE_MARK.test(secondText);
-    return isBoundary ? [[text.slice(0, index), secondText] as [string, string]] : [];
-  });
+  return [...text.matchAll(PAIR_SEPARATOR)].map((match) => [
+    text.slice(0, match.index),
+    text.slice(match.index + match[0].length),
+  ]);
 }
 
 /**
@@ -39,10 +51,9 @@ function listSplits(text: string): [string, string][] {
 export function splitCoordinatePair(text: string): CoordinateTexts | null {
   const pairText = normaliseCoordinateText(text);
   if (isValidDegrees(pairText, 'latitude') || isValidDegrees(pairText, 'longitude')) return null;
-  // A comma between two integers may be a decimal comma.
-  if (/^[+-]?\d+,\d+$/.test(pairText)) return null;
+  if (MISTYPED_SINGLE_COORDINATE.test(pairText)) return null;
 
-  const splits = listSplits(pairText);
+  const splits = listSplits(pairText).filter(haveSameNotation);
   const pairs = splits
     .map(([latitude, longitude]) => ({ latitude, longitude }))
     .filter(isValidPair);

@@ -15,6 +15,11 @@ export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
     setBlockedAction(data.action);
   });
 
+  function discardChanges(action: NavigationAction): void {
+    setBlockedAction(null);
+    navigation.dispatch(action);
+  }
+
   if (blockedAction === null) return null;
   return (
     <ConfirmSheet
@@ -22,7 +27,7 @@ export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
       message="What you've entered here hasn't been saved."
       confirmLabel="Discard changes"
       cancelLabel="Keep editing"
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={() => discardChanges(blockedAction)}
       onCancel={() => setBlockedAction(null)}
     />
   );

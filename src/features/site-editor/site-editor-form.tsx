@@ -2,12 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { distributeCoordinatePair } from './coordinate-fields';
 import { DiscardGuard } from './discard-guard';
 import { EditorHeader } from './editor-header';
+import { FormScrollView } from './form-scroll-view';
 import { SaveFailureNotice } from './save-failure-notice';
 import { SiteCard } from './site-card';
 import { TransmitterCards } from './transmitter-cards';
@@ -15,10 +14,6 @@ import { useSaveSite } from './use-save-site';
 import { siteFormSchema, type SiteFormInput } from '../../domain/site-form';
 import type { IndexedSite } from '../../domain/site-index';
 import { Screen } from '../ui/screen';
-import { SCREEN_PADDING } from '../ui/theme';
-
-/** From the caret to the keyboard: room for the rest of the field and a three-line error. */
-const KEYBOARD_CLEARANCE = 88;
 
 interface SiteEditorFormProps {
   defaultValues: SiteFormInput;
@@ -51,21 +46,13 @@ export function SiteEditorForm({ defaultValues, storedSite }: SiteEditorFormProp
         onSave={submitForm}
       />
       {saveStatus === 'failed' && <SaveFailureNotice />}
-      <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        <FormProvider {...form}>
+      <FormProvider {...form}>
+        <FormScrollView>
           <SiteCard />
           <TransmitterCards />
-        </FormProvider>
-      </KeyboardAwareScrollView>
+        </FormScrollView>
+      </FormProvider>
       <DiscardGuard hasUnsavedChanges={isDirty && !isSaved} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: 12, padding: SCREEN_PADDING, paddingTop: 0 },
-});

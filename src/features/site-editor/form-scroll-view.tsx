@@ -1,0 +1,42 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardController,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCREEN_PADDING } from '../ui/theme';
+
+/** From the caret to the keyboard: room for the rest of the field and a three-line error. */
+const KEYBOARD_CLEARANCE = 88;
+
+/** Keeps the focused field above the keyboard. */
+export function FormScrollView({ children }: { children: ReactNode }): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const { submitCount } = useFormState();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  // The first invalid field may be focused but scrolled away. Focusing it again sends no event.
+  useEffect(() => {
+    if (submitCount > 0 && KeyboardController.isVisible()) {
+      scrollViewRef.current?.assureFocusedInputVisible();
+    }
+  }, [submitCount]);
+
+  return (
+    <KeyboardAwareScrollView
+      ref={scrollViewRef}
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      style={{ marginBottom: -bottom }}
+      contentContainerStyle={[styles.content, { paddingBottom: bottom + SCREEN_PADDING }]}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: 12, paddingHorizontal: SCREEN_PADDING } });
