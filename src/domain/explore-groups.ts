@@ -3,18 +3,19 @@ import { calculateBearingDeg, calculateDistanceKm, type Coordinates } from './ge
 import { TRANSMITTER_TYPES, type TransmitterType } from './site';
 import { findSitesWithinRadius, type SiteDistance } from './site-distance';
 import type { IndexedSite, SiteIndex } from './site-index';
-import { filterSitesByType } from './site-list';
-import { CO_LOCATION_RADIUS_KM, recommendTvSites } from './tv-recommendation';
+import { CO_LOCATION_RADIUS_KM, type TvRecommendation } from './tv-recommendation';
 
 /** The furthest that a mast may be from the stem of the label that it shares. */
 const MAX_GROUP_ANGLE_DEG = 3;
 const BUCKET_COUNT = 360 / MAX_GROUP_ANGLE_DEG;
 
-export interface ExploreFilters {
+export interface ExploreQuery {
   origin: Coordinates;
   /** Combined with OR. An empty array selects every type. */
   types: readonly TransmitterType[];
   radiusKm: number;
+  /** The recommendations for `origin`, best first. */
+  tvRecommendations: readonly TvRecommendation[];
 }
 
 interface RankedSite extends SiteDistance {
@@ -42,13 +43,12 @@ function sumPowerWatts(site: IndexedSite, types: readonly TransmitterType[]): nu
 /** By tier, then by total power, then nearest first. */
 function rankSites(
   siteIndex: SiteIndex,
-  { origin, types, radiusKm }: ExploreFilters,
+  { origin, types, radiusKm, tvRecommendations }: ExploreQuery,
 ): RankedSite[] {
   const selectedTypes = types.length > 0 ? types : TRANSMITTER_TYPES;
-  const tvChoices = selectedTypes.includes('DTV')
-    ? recommendTvSites(siteIndex, origin).map(({ site }) => site)
-    : [];
-  return findSitesWithinRadius(filterSitesByType(siteIndex.sites, types), origin, radiusKm)
+  const tvChoices = selectedTypes.includes('DTV') ? tvRecommendations.map(({ site }) => site) : [];
+  return findSitesWithinRadius(siteIndex.sites, origin, radiusKm)
+    .filter(({ site }) => site.types.some((type) => selectedTypes.includes(type)))
     .map(({ site, distanceKm }) => ({
       site,
       distanceKm,
@@ -72,12 +72,12 @@ function canShareLabel(first: RankedSite, second: RankedSite): boolean {
   );
 }
 
-/** Every site that matches `filters`, in exactly one group. The most important group is first. */
-export function groupExploreSites(siteIndex: SiteIndex, filters: ExploreFilters): SiteGroup[] {
+/** Every site that matches `query`, in exactly one group. The most important group is first. */
+export function groupExploreSites(siteIndex: SiteIndex, query: ExploreQuery): SiteGroup[] {
   const groups: SiteGroup[] = [];
   // Each group is in its own bearing's bucket and both adjacent ones, so a site searches only one.
   const buckets = Array.from({ length: BUCKET_COUNT }, (): SiteGroup[] => []);
-  for (const rankedSite of rankSites(siteIndex, filters)) {
+  for (const rankedSite of rankSites(siteIndex, query)) {
     const { site, distanceKm, bearingDeg, isBestForTv } = rankedSite;
     const bucketIndex = Math.floor(bearingDeg / MAX_GROUP_ANGLE_DEG);
     const existingGroup = buckets[bucketIndex]?.find((group) => canShareLabel(group, rankedSite));

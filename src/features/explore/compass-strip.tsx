@@ -1,6 +1,6 @@
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { G, Line, Text as SvgText } from 'react-native-svg';
+import { memo, useId, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Defs, G, Line, LinearGradient, Rect, Stop, Text as SvgText } from 'react-native-svg';
 
 import { BearingAnchor } from './bearing-anchor';
 import { COMPASS_STRIP_HEIGHT, type FrameSize } from './frame-metrics';
@@ -15,6 +15,8 @@ const POINT_NAMES = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 const TICK_INTERVAL_DEG = 5;
 const TEXT_INTERVAL_DEG = 15;
 const SIGHT_LINE_WIDTH = 2;
+/** Larger text would touch the ticks. */
+const MAX_FONT_SCALE = 1.4;
 
 /** The strip is cut into frame-wide tiles. Each cut is midway between two texts. */
 const TILES = Array.from({ length: 360 / FIELD_OF_VIEW_DEG }, (_, tileIndex) => {
@@ -29,6 +31,7 @@ const TILES = Array.from({ length: 360 / FIELD_OF_VIEW_DEG }, (_, tileIndex) => 
 });
 
 function Tick({ bearingDeg, x }: { bearingDeg: number; x: number }): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const hasText = bearingDeg % TEXT_INTERVAL_DEG === 0;
   const { fontFamily, fontSize } = TEXT_VARIANTS.labelStrong;
   const top = COMPASS_STRIP_HEIGHT - (hasText ? 14 : 8);
@@ -48,13 +51,31 @@ function Tick({ bearingDeg, x }: { bearingDeg: number; x: number }): ReactNode {
           y={22}
           textAnchor="middle"
           fontFamily={fontFamily}
-          fontSize={fontSize}
+          fontSize={fontSize * Math.min(fontScale, MAX_FONT_SCALE)}
           fill={colors.text}
         >
           {POINT_NAMES[bearingDeg / 45] ?? formatDegrees(bearingDeg)}
         </SvgText>
       )}
     </G>
+  );
+}
+
+/** Fades out both ends of the strip, where a clipped "330°" would read as "0°". */
+function EdgeFade({ width }: { width: number }): ReactNode {
+  const gradientId = useId();
+  return (
+    <Svg width={width} height={COMPASS_STRIP_HEIGHT} style={StyleSheet.absoluteFill}>
+      <Defs>
+        <LinearGradient id={gradientId}>
+          <Stop offset={0.02} stopColor={colors.background} />
+          <Stop offset={0.14} stopColor={colors.background} stopOpacity={0} />
+          <Stop offset={0.86} stopColor={colors.background} stopOpacity={0} />
+          <Stop offset={0.98} stopColor={colors.background} />
+        </LinearGradient>
+      </Defs>
+      <Rect width={width} height={COMPASS_STRIP_HEIGHT} fill={`url(#${gradientId})`} />
+    </Svg>
   );
 }
 
@@ -83,6 +104,7 @@ export const CompassStrip = memo(function CompassStrip({ width, height }: FrameS
             </Svg>
           </BearingAnchor>
         ))}
+        <EdgeFade width={width} />
       </View>
       <Svg width={SIGHT_LINE_WIDTH} height={height - COMPASS_STRIP_HEIGHT} style={styles.sightLine}>
         <Line

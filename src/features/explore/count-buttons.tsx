@@ -10,6 +10,7 @@ import { Card } from '../ui/card';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
+import { useIsTextLarge } from '../ui/use-is-text-large';
 
 interface CountButtonsProps {
   view: ExploreView;
@@ -19,6 +20,9 @@ interface CountButtonsProps {
 /** Counts the sites that have no label in view: beyond each edge, and ahead. Each opens its list. */
 export function CountButtons({ view, onList }: CountButtonsProps): ReactNode {
   const { leftSites, overflowSites, rightSites } = view;
+  const overflowText = useIsTextLarge()
+    ? `+${overflowSites.length}`
+    : `${overflowSites.length} more`;
 
   function renderButton(listing: SiteListing, content: ReactNode): ReactNode {
     if (listing.sites.length === 0) return null;
@@ -47,7 +51,7 @@ export function CountButtons({ view, onList }: CountButtonsProps): ReactNode {
             sites: overflowSites,
           },
           <Text variant="labelStrong" numberOfLines={1}>
-            {overflowSites.length} more
+            {overflowText}
           </Text>,
         )}
       </View>
@@ -72,9 +76,11 @@ const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 2,
     minHeight: 36,
-    paddingHorizontal: 12,
+    minWidth: 60,
+    paddingHorizontal: 8,
     borderRadius: 999,
   },
 });

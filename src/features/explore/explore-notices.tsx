@@ -33,7 +33,7 @@ export function AccuracyNotice({ position }: { position: Position }): ReactNode 
     <Notice
       graphic={<Icon icon={Locate} size={28} color="warning" />}
       title="Approximate location"
-      message="Close sites may be misplaced. Turn on precise location, or step into the open."
+      message="Labels may be off. Turn on precise location."
     />
   );
 }

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CompassStrip } from './compass-strip';
 import { CountButtons } from './count-buttons';
@@ -40,7 +40,9 @@ export function LabelLayer({ width, height, groups, notice, onList }: LabelLayer
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
         style={styles.footer}
       >
-        {notice}
+        <ScrollView alwaysBounceVertical={false} style={{ maxHeight: height / 2 }}>
+          {notice}
+        </ScrollView>
         <CountButtons view={view} onList={onList} />
       </View>
     </ThemeContext>

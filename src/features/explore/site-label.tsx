@@ -154,7 +154,7 @@ const styles = StyleSheet.create({
   },
   stem: { position: 'absolute', alignItems: 'center', pointerEvents: 'none' },
   // The outline keeps a stem visible over both a bright sky and dark trees.
-  outlined: { outlineWidth: 0.5, outlineStyle: 'solid', outlineColor: `${colors.background}59` },
+  outlined: { outlineWidth: 0.5, outlineStyle: 'solid', outlineColor: `${colors.background}33` },
   stemLine: { flex: 1, width: 1.5 },
   stemTip: { width: 7, height: 7, borderRadius: 4 },
 });

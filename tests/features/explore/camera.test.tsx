@@ -1,0 +1,80 @@
+import { screen } from 'expo-router/testing-library';
+import { View } from 'react-native';
+
+import { renderExplore } from './render-explore';
+import { pressControl, settleApp } from '../../support/render-app';
+
+describe('permission', () => {
+  test('opening the tab shows no system prompt', async () => {
+    const { simulator } = await renderExplore({
+      simulatorState: { cameraPermission: 'undetermined' },
+    });
+    expect(screen.getByText('See sites around you')).toBeVisible();
+    expect(simulator.getState().cameraPermission).toBe('undetermined');
+  });
+
+  test.each(['undetermined', 'denied'])(
+    '"Turn on camera" starts the camera when %s',
+    async (cameraPermission) => {
+      await renderExplore({ simulatorState: { cameraPermission } });
+      await pressControl('Turn on camera');
+      expect(screen.getByTestId('camera-preview')).toBeVisible();
+    },
+  );
+
+  test.each(['denied', 'blocked'])(
+    'the system settings are offered when %s',
+    async (cameraPermission) => {
+      const { simulator } = await renderExplore({ simulatorState: { cameraPermission } });
+      await pressControl('Open settings');
+      expect(simulator.getState().settingsOpenCount).toBe(1);
+    },
+  );
+
+  test('a permission granted in the system settings applies on return', async () => {
+    const app = await renderExplore({ simulatorState: { cameraPermission: 'blocked' } });
+    await app.setAppState('background');
+    await app.setSimulatorState({ cameraPermission: 'granted' });
+    await app.setAppState('active');
+    await settleApp();
+    expect(screen.getByTestId('camera-preview')).toBeVisible();
+  });
+
+  test('a failed permission check shows the camera as unavailable', async () => {
+    const cameraPermission = { getPermission: () => Promise.reject(new Error('No activity')) };
+    await renderExplore({ dependencies: { cameraPermission } });
+    expect(screen.getByText('Camera unavailable')).toBeVisible();
+  });
+});
+
+test('"Try again" restarts an unavailable camera', async () => {
+  const app = await renderExplore({ simulatorState: { isCameraAvailable: false } });
+  await app.setSimulatorState({ isCameraAvailable: true });
+  await pressControl('Try again');
+  expect(screen.getByTestId('camera-preview')).toBeVisible();
+});
+
+describe('the camera and the heading sensor', () => {
+  const dependencies = { HeadingSensor: () => <View testID="heading-sensor" /> };
+  const getMountedDevices = () =>
+    screen.queryAllByTestId(/^(camera-preview|heading-sensor)$/, { includeHiddenElements: true });
+
+  test('stop in the background', async () => {
+    const { setAppState } = await renderExplore({ dependencies });
+    await setAppState('background');
+    expect(getMountedDevices()).toHaveLength(0);
+  });
+
+  test('stop when the tab loses focus', async () => {
+    await renderExplore({ dependencies });
+    await pressControl('Settings', 'tab');
+    expect(getMountedDevices()).toHaveLength(0);
+  });
+
+  test('restart when the tab regains focus', async () => {
+    await renderExplore({ dependencies });
+    await pressControl('Settings', 'tab');
+    await pressControl('Explore', 'tab');
+    expect(getMountedDevices()).toHaveLength(2);
+  });
+});
