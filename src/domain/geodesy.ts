@@ -6,6 +6,13 @@ export interface Coordinates {
   longitude: number;
 }
 
+/** A point on the unit sphere, in Earth-centred axes. */
+export interface UnitVector {
+  x: number;
+  y: number;
+  z: number;
+}
+
 const EARTH_RADIUS_KM = 6371;
 
 export const KM_PER_DEGREE_OF_LATITUDE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
@@ -34,4 +41,20 @@ export function calculateBearingDeg(origin: Coordinates, destination: Coordinate
     Math.cos(originLatitudeRad) * Math.sin(destinationLatitudeRad) -
     Math.sin(originLatitudeRad) * Math.cos(destinationLatitudeRad) * Math.cos(longitudeDeltaRad);
   return normaliseAngleDeg(Math.atan2(east, north) / RADIANS_PER_DEGREE);
+}
+
+export function convertToUnitVector({ latitude, longitude }: Coordinates): UnitVector {
+  const latitudeRad = latitude * RADIANS_PER_DEGREE;
+  const longitudeRad = longitude * RADIANS_PER_DEGREE;
+  return {
+    x: Math.cos(latitudeRad) * Math.cos(longitudeRad),
+    y: Math.cos(latitudeRad) * Math.sin(longitudeRad),
+    z: Math.sin(latitudeRad),
+  };
+}
+
+/** The straight line between two `UnitVector`s that are `distanceKm` apart; ∞ past the antipode. */
+export function calculateChordLength(distanceKm: number): number {
+  const centralAngleRad = distanceKm / EARTH_RADIUS_KM;
+  return centralAngleRad < Math.PI ? 2 * Math.sin(centralAngleRad / 2) : Infinity;
 }

@@ -1,5 +1,13 @@
+import { convertToUnitVector, type UnitVector } from './geodesy';
 import { createSearchKey } from './search-key';
-import { TRANSMITTER_TYPES, type Site, type Transmitter, type TransmitterType } from './site';
+import {
+  TRANSMITTER_TYPES,
+  TYPE_FILTERS,
+  type Site,
+  type Transmitter,
+  type TransmitterType,
+  type TypeFilter,
+} from './site';
 
 /** A site with its transmitters and the values that queries would otherwise recompute. */
 export interface IndexedSite extends Site {
@@ -7,12 +15,13 @@ export interface IndexedSite extends Site {
   /** In primary order. */
   types: TransmitterType[];
   hasTemporaryLicence: boolean;
+  /** The `createTypeFilterMask` of every type filter that selects this site. */
+  typeFilterMask: number;
   /** Whether another site has the same `nameKey`. */
   isNameShared: boolean;
   /** The search key of `name`. */
   nameKey: string;
-  /** The search keys of the names, area and call signs, joined by spaces, which no key contains. */
-  searchKey: string;
+  unitVector: UnitVector;
 }
 
 export interface SiteIndex {
@@ -33,24 +42,24 @@ function groupBySiteId(transmitters: readonly Transmitter[]): Map<string, Transm
   return groups;
 }
 
+/** One bit for each of `typeFilters`, so that testing a site against them is one operation. */
+export function createTypeFilterMask(typeFilters: readonly TypeFilter[]): number {
+  return typeFilters.reduce((mask, type) => mask | (1 << TYPE_FILTERS.indexOf(type)), 0);
+}
+
 function indexSite(site: Site, transmitters: Transmitter[]): IndexedSite {
   const presentTypes = transmitters.map((transmitter) => transmitter.type);
-  const nameKey = createSearchKey(site.name);
-  const otherKeys = [
-    site.officialName,
-    site.licenceArea,
-    ...transmitters.map(({ callSign }) => callSign),
-  ]
-    .filter((text) => text !== null)
-    .map(createSearchKey);
+  const types = TRANSMITTER_TYPES.filter((type) => presentTypes.includes(type));
+  const hasTemporaryLicence = transmitters.some((transmitter) => transmitter.temporary);
   return {
     ...site,
     transmitters,
-    types: TRANSMITTER_TYPES.filter((type) => presentTypes.includes(type)),
-    hasTemporaryLicence: transmitters.some((transmitter) => transmitter.temporary),
+    types,
+    hasTemporaryLicence,
+    typeFilterMask: createTypeFilterMask(hasTemporaryLicence ? [...types, 'TEMPORARY'] : types),
     isNameShared: false,
-    nameKey,
-    searchKey: [nameKey, ...otherKeys].join(' '),
+    nameKey: createSearchKey(site.name),
+    unitVector: convertToUnitVector(site),
   };
 }
 

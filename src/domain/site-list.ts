@@ -1,7 +1,7 @@
 import type { Coordinates } from './geodesy';
 import type { TypeFilter } from './site';
-import { findSitesWithinRadius } from './site-distance';
-import type { IndexedSite, SiteIndex } from './site-index';
+import { sortSitesByDistance } from './site-distance';
+import { createTypeFilterMask, type IndexedSite, type SiteIndex } from './site-index';
 import { searchSites } from './site-search';
 
 export interface SiteListFilters {
@@ -25,11 +25,8 @@ export function filterSitesByType(
   types: readonly TypeFilter[],
 ): readonly IndexedSite[] {
   if (types.length === 0) return sites;
-  return sites.filter((site) =>
-    types.some((type) =>
-      type === 'TEMPORARY' ? site.hasTemporaryLicence : site.types.includes(type),
-    ),
-  );
+  const selectedMask = createTypeFilterMask(types);
+  return sites.filter((site) => (site.typeFilterMask & selectedMask) !== 0);
 }
 
 export function listSites(siteIndex: SiteIndex, filters: SiteListFilters): SiteList {
@@ -37,7 +34,7 @@ export function listSites(siteIndex: SiteIndex, filters: SiteListFilters): SiteL
   const queryMatches = searchSites(siteIndex, query);
   const typeMatches = filterSitesByType(queryMatches, types);
   const sites = origin
-    ? findSitesWithinRadius(typeMatches, origin, radiusKm ?? Infinity).map(({ site }) => site)
+    ? sortSitesByDistance(typeMatches, origin, radiusKm ?? Infinity)
     : typeMatches;
   return { sites, excludedMatchCount: queryMatches.length - sites.length };
 }

@@ -1,7 +1,7 @@
 import { calculateAngleDifferenceDeg } from './angle';
 import { calculateBearingDeg, calculateDistanceKm, type Coordinates } from './geodesy';
 import type { Transmitter } from './site';
-import { findSitesWithinRadius, type SiteDistance } from './site-distance';
+import { findSitesWithinRadius, sortSitesByDistance, type SiteDistance } from './site-distance';
 import type { IndexedSite, SiteIndex } from './site-index';
 import { calculateSignalScoreDb, getSignalGrade, type SignalGrade } from './tv-signal';
 
@@ -68,6 +68,8 @@ function findCandidates(siteIndex: SiteIndex, origin: Coordinates): TvCandidate[
 }
 
 function areCoLocated(first: TvCandidate, second: TvCandidate): boolean {
+  // By the triangle inequality, this rejects most pairs without trigonometry.
+  if (Math.abs(first.distanceKm - second.distanceKm) > CO_LOCATION_RADIUS_KM) return false;
   const angleDeg = Math.abs(calculateAngleDifferenceDeg(first.bearingDeg, second.bearingDeg));
   return (
     angleDeg <= CO_LOCATION_ANGLE_DEG &&
@@ -125,9 +127,9 @@ export function assessTvReception(
   if (group) return group;
 
   // Beyond `MAX_RANGE_KM`, or without an origin, distance alone decides co-location.
-  const masts = findSitesWithinRadius(siteIndex.tvSites, site, CO_LOCATION_RADIUS_KM)
-    .map((neighbour) => neighbour.site)
-    .filter((mast) => getBroadcastTransmitters(mast).length > 0);
+  const masts = sortSitesByDistance(siteIndex.tvSites, site, CO_LOCATION_RADIUS_KM).filter(
+    (mast) => getBroadcastTransmitters(mast).length > 0,
+  );
   const transmitters = masts.flatMap(getBroadcastTransmitters);
   return { masts, transmitters, signalGrade: origin ? 'Unlikely' : null };
 }

@@ -41,7 +41,7 @@ test('the list has the distances of a full scan, in order, at any position and r
         .filter((distanceKm) => distanceKm <= radiusKm)
         .sort((first, second) => first - second);
       expect(listFromSydney({ origin, radiusKm }).sites.map(measureDistanceKm)).toEqual(
-        expectedDistancesKm,
+        expectedDistancesKm.map((distanceKm) => expect.closeTo(distanceKm, 4)),
       );
     },
   );

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { findSitesWithinRadius } from '../../domain/site-distance';
+import { sortSitesByDistance } from '../../domain/site-distance';
 import type { IndexedSite } from '../../domain/site-index';
 import { CO_LOCATION_RADIUS_KM } from '../../domain/tv-recommendation';
 import { usePosition } from '../location/location-provider';
@@ -17,9 +17,9 @@ export function NeighbouringMasts({ site }: { site: IndexedSite }): ReactNode {
   const { sites } = useSiteIndex();
   const position = usePosition();
   const [isExpanded, setIsExpanded] = useState(false);
-  const masts = findSitesWithinRadius(sites, site, CO_LOCATION_RADIUS_KM)
-    .map((neighbour) => neighbour.site)
-    .filter((mast) => mast !== site);
+  const masts = sortSitesByDistance(sites, site, CO_LOCATION_RADIUS_KM).filter(
+    (mast) => mast !== site,
+  );
   if (masts.length === 0) return null;
   const visibleMasts = isExpanded ? masts : masts.slice(0, COLLAPSED_ROW_COUNT);
   return (
