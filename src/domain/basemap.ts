@@ -21,7 +21,25 @@ const SIMPLIFICATION_TOLERANCE = 2;
 /** In screen points. It exceeds every stroke's width, so a clamped edge is never visible. */
 const CLIP_MARGIN = 8;
 
-function traceShape(shape: BasemapShape, clipBounds: Bounds, scale: number): string {
+interface Clip {
+  /** In basemap units. */
+  clipBounds: Bounds;
+  /** Screen points per basemap unit. */
+  scale: number;
+}
+
+function createClip({ camera, width, height }: MapViewport): Clip {
+  const scale = calculateWorldSize(camera.zoom) / BASEMAP_EXTENT;
+  const clipBounds = createBounds(
+    { x: camera.x * BASEMAP_EXTENT, y: camera.y * BASEMAP_EXTENT },
+    (width + 2 * CLIP_MARGIN) / scale,
+    (height + 2 * CLIP_MARGIN) / scale,
+  );
+  return { clipBounds, scale };
+}
+
+/** One subpath, in screen points from the viewport's top left corner. */
+function traceShape(shape: BasemapShape, { clipBounds, scale }: Clip): string {
   const clipWidth = (clipBounds.maxX - clipBounds.minX) * scale;
   const clipHeight = (clipBounds.maxY - clipBounds.minY) * scale;
   const lastChunk = shape.at(-1);
@@ -55,20 +73,18 @@ function traceShape(shape: BasemapShape, clipBounds: Bounds, scale: number): str
   return `M${values.join(' ')}`;
 }
 
-/** SVG path data for the visible parts of `shapes`, from the viewport's top left corner. */
-export function createBasemapPath(
-  shapes: readonly BasemapShape[],
-  { camera, width, height }: MapViewport,
-): string {
-  const scale = calculateWorldSize(camera.zoom) / BASEMAP_EXTENT;
-  const clipBounds = createBounds(
-    { x: camera.x * BASEMAP_EXTENT, y: camera.y * BASEMAP_EXTENT },
-    (width + 2 * CLIP_MARGIN) / scale,
-    (height + 2 * CLIP_MARGIN) / scale,
-  );
-  return shapes
-    .filter((shape) => shape.some((chunk) => doBoundsOverlap(chunk, clipBounds)))
-    .map((shape) => traceShape(shape, clipBounds, scale))
+/** SVG path data for `rings`. None is culled: one with no visible edge may enclose the viewport. */
+export function createAreaPath(rings: readonly BasemapShape[], viewport: MapViewport): string {
+  const clip = createClip(viewport);
+  return rings.map((ring) => traceShape(ring, clip)).join('');
+}
+
+/** SVG path data for the visible parts of `lines`. */
+export function createLinePath(lines: readonly BasemapShape[], viewport: MapViewport): string {
+  const clip = createClip(viewport);
+  return lines
+    .filter((line) => line.some((chunk) => doBoundsOverlap(chunk, clip.clipBounds)))
+    .map((line) => traceShape(line, clip))
     .join('');
 }
 

@@ -1,7 +1,12 @@
 import { createBounds, doBoundsOverlap, type Bounds } from './map-bounds';
-import { calculateScreenOffset, type MapCamera, type ScreenOffset } from './map-camera';
+import {
+  calculateScreenOffset,
+  calculateWorldSize,
+  type MapCamera,
+  type ScreenOffset,
+} from './map-camera';
 import type { MapMarker } from './map-clusters';
-import { calculateMarkerBounds, listUserDotBounds } from './map-markers';
+import { calculateMarkerBounds, getMarkerOffsetY, listUserDotBounds } from './map-markers';
 import type { WorldPoint } from './map-projection';
 import { addOverscan, calculateWorldBounds, type MapViewport } from './map-viewport';
 import type { Town } from './town';
@@ -12,9 +17,11 @@ const CHARACTER_WIDTH = 6.6;
 const LABEL_PADDING = 8;
 const LABEL_SPACING = 16;
 /** Distances from a point to its label. The larger ones clear a marker on that point. */
-const LABEL_GAPS = [3, 19, 30];
+const LABEL_GAPS = [3, 13, 20, 30];
 const MAX_LABEL_COUNT = 40;
-const MAX_TOWN_CANDIDATE_COUNT = 80;
+const MAX_TOWN_CANDIDATE_COUNT = 60;
+/** In screen points. The label of a town any nearer to a larger one could be read as naming that. */
+const MIN_TOWN_SEPARATION = 32;
 const MIN_SITE_LABEL_ZOOM = 10;
 /** The smallest labelled population at each zoom. Later zooms label every town. */
 const MIN_POPULATION_BY_ZOOM: Record<number, number> = { 3: 100_000, 4: 20_000, 5: 3000, 6: 1000 };
@@ -24,6 +31,8 @@ interface LabelCandidate {
   kind: 'town' | 'site';
   text: string;
   point: WorldPoint;
+  /** From `point` to the centre of the dot or pin that the label names. */
+  symbolOffset: ScreenOffset;
 }
 
 export interface MapLabel extends LabelCandidate {
@@ -35,12 +44,16 @@ export interface MapLabel extends LabelCandidate {
 function listTownCandidates(towns: readonly Town[], viewport: MapViewport): LabelCandidate[] {
   const { minX, minY, maxX, maxY } = calculateWorldBounds(addOverscan(viewport));
   const minPopulation = MIN_POPULATION_BY_ZOOM[Math.floor(viewport.camera.zoom)] ?? 0;
+  const minSeparation = MIN_TOWN_SEPARATION / calculateWorldSize(viewport.camera.zoom);
   const candidates: LabelCandidate[] = [];
   for (const { id, name, population, point } of towns) {
     if (population < minPopulation || candidates.length === MAX_TOWN_CANDIDATE_COUNT) break;
-    if (point.x > minX && point.x < maxX && point.y > minY && point.y < maxY) {
-      candidates.push({ id, kind: 'town', text: name, point });
-    }
+    if (point.x < minX || point.x > maxX || point.y < minY || point.y > maxY) continue;
+    const isNearLargerTown = candidates.some(
+      (larger) => Math.hypot(larger.point.x - point.x, larger.point.y - point.y) < minSeparation,
+    );
+    if (isNearLargerTown) continue;
+    candidates.push({ id, kind: 'town', text: name, point, symbolOffset: { x: 0, y: 0 } });
   }
   return candidates;
 }
@@ -49,39 +62,49 @@ function listSiteCandidates(markers: readonly MapMarker[], zoom: number): LabelC
   if (zoom < MIN_SITE_LABEL_ZOOM) return [];
   return markers
     .filter((marker) => marker.kind === 'site')
-    .map(({ id, site, point }) => ({ id, kind: 'site', text: site.name, point }));
+    .map((marker) => ({
+      id: marker.id,
+      kind: 'site',
+      text: marker.site.name,
+      point: marker.point,
+      symbolOffset: { x: marker.offsetX, y: getMarkerOffsetY(marker) },
+    }));
 }
 
-/** Tries below, right, left and above at each gap. `null` if every position is obstructed. */
+function addOffsets(first: ScreenOffset, second: ScreenOffset): ScreenOffset {
+  return { x: first.x + second.x, y: first.y + second.y };
+}
+
+/** Tries right, left, below and above at each gap. `null` if every position is obstructed. */
 function placeLabel(
   candidate: LabelCandidate,
   obstacles: readonly Bounds[],
   camera: MapCamera,
 ): MapLabel | null {
-  const anchor = calculateScreenOffset(camera, candidate.point);
+  const { symbolOffset } = candidate;
+  const anchor = addOffsets(calculateScreenOffset(camera, candidate.point), symbolOffset);
   const width = Math.ceil(candidate.text.length * CHARACTER_WIDTH) + LABEL_PADDING;
   const maxGap = Math.max(...LABEL_GAPS);
   const searchBounds = createBounds(anchor, 2 * (width + maxGap), 2 * (LABEL_HEIGHT + maxGap));
   const nearbyObstacles = obstacles.filter((obstacle) => doBoundsOverlap(obstacle, searchBounds));
   for (const gap of LABEL_GAPS) {
     const offset = [
-      { x: 0, y: gap + LABEL_HEIGHT / 2 },
       { x: gap + width / 2, y: 0 },
       { x: -gap - width / 2, y: 0 },
+      { x: 0, y: gap + LABEL_HEIGHT / 2 },
       { x: 0, y: -gap - LABEL_HEIGHT / 2 },
-    ].find(({ x, y }) => {
-      const bounds = createBounds({ x: anchor.x + x, y: anchor.y + y }, width, LABEL_HEIGHT);
+    ].find((position) => {
+      const bounds = createBounds(addOffsets(anchor, position), width, LABEL_HEIGHT);
       return !nearbyObstacles.some((obstacle) => doBoundsOverlap(obstacle, bounds));
     });
-    if (offset) return { ...candidate, offset, width };
+    if (offset) return { ...candidate, offset: addOffsets(symbolOffset, offset), width };
   }
   return null;
 }
 
 /** In screen points from the map's centre, with `margin` added on each side. */
 export function calculateLabelBounds(label: MapLabel, camera: MapCamera, margin: number): Bounds {
-  const { x, y } = calculateScreenOffset(camera, label.point);
-  const centre = { x: x + label.offset.x, y: y + label.offset.y };
+  const centre = addOffsets(calculateScreenOffset(camera, label.point), label.offset);
   return createBounds(centre, label.width + 2 * margin, LABEL_HEIGHT + 2 * margin);
 }
 

@@ -24,10 +24,10 @@ export interface MapRegion extends Coordinates {
 export const OVERSCAN = 128;
 
 export const AUSTRALIA_REGION: MapRegion = {
-  latitude: -27,
-  longitude: 133.5,
+  latitude: -29,
+  longitude: 136,
   latitudeDelta: 34,
-  longitudeDelta: 45,
+  longitudeDelta: 52,
 };
 
 export function addOverscan({ camera, width, height }: MapViewport): MapViewport {

@@ -3,7 +3,7 @@ import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { loadBasemap } from './basemap-assets';
 import { useMapColors } from './map-colors';
-import { createBasemapPath, createGridPath } from '../../domain/basemap';
+import { createAreaPath, createGridPath, createLinePath } from '../../domain/basemap';
 import type { MapViewport } from '../../domain/map-viewport';
 
 const MIN_ROAD_ZOOM = 5;
@@ -14,7 +14,7 @@ export interface DrawingProps {
   viewport: MapViewport;
 }
 
-/** Opaque land and sea, under `children`. */
+/** Opaque land and sea, under `children`. Alone it is a magnified backdrop, with no outline. */
 export function CoastDrawing({ viewport, children }: PropsWithChildren<DrawingProps>): ReactNode {
   const colors = useMapColors();
   const { width, height } = viewport;
@@ -23,7 +23,7 @@ export function CoastDrawing({ viewport, children }: PropsWithChildren<DrawingPr
       <Rect width={width} height={height} fill={colors.water} />
       <G fill="none" strokeLinejoin="round" strokeLinecap="round">
         <Path
-          d={createBasemapPath(loadBasemap().land, viewport)}
+          d={createAreaPath(loadBasemap().land, viewport)}
           fill={colors.land}
           stroke={children ? colors.coast : 'none'}
         />
@@ -41,7 +41,7 @@ export function BasemapDrawing({ viewport }: DrawingProps): ReactNode {
   return (
     <CoastDrawing viewport={viewport}>
       <Path
-        d={createBasemapPath(lakes, viewport)}
+        d={createAreaPath(lakes, viewport)}
         fill={colors.water}
         stroke={colors.coast}
         strokeWidth={0.5}
@@ -49,17 +49,17 @@ export function BasemapDrawing({ viewport }: DrawingProps): ReactNode {
       {zoom >= MIN_GRID_ZOOM && <Path d={createGridPath(viewport)} stroke={colors.grid} />}
       {zoom >= MIN_ROAD_ZOOM && (
         <Path
-          d={createBasemapPath(roads, viewport)}
+          d={createLinePath(roads, viewport)}
           stroke={colors.road}
           strokeWidth={highwayWidth * 0.6}
         />
       )}
       <Path
-        d={createBasemapPath(highways, viewport)}
+        d={createLinePath(highways, viewport)}
         stroke={colors.road}
         strokeWidth={highwayWidth}
       />
-      <Path d={createBasemapPath(borders, viewport)} stroke={colors.border} />
+      <Path d={createLinePath(borders, viewport)} stroke={colors.border} />
     </CoastDrawing>
   );
 }

@@ -12,11 +12,11 @@ const LIGHT_MAP_COLORS = {
 type MapColors = typeof LIGHT_MAP_COLORS;
 
 export const DARK_MAP_COLORS: MapColors = {
-  land: '#1E2A26',
+  land: '#26342F',
   water: '#0A171D',
-  coast: '#34494C',
-  border: '#52635C',
-  road: '#494735',
+  coast: '#3E5556',
+  border: '#5E7068',
+  road: '#55523C',
   grid: '#EEF2EC10',
 };
 

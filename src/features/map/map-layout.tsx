@@ -37,13 +37,6 @@ export function MapLayout({
   return (
     <View testID="screen" style={styles.screen}>
       <View
-        aria-hidden={isSearching}
-        onTouchStart={Keyboard.dismiss}
-        style={StyleSheet.absoluteFill}
-      >
-        {map}
-      </View>
-      <View
         style={[
           styles.overlay,
           { paddingTop: insets.top + 8 },
@@ -72,12 +65,20 @@ export function MapLayout({
           children
         )}
       </View>
+      {/* Last, so that a screen reader reaches the controls before the markers. */}
+      <View
+        aria-hidden={isSearching}
+        onTouchStart={Keyboard.dismiss}
+        style={StyleSheet.absoluteFill}
+      >
+        {map}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  overlay: { flex: 1, gap: 4, paddingHorizontal: SCREEN_PADDING },
+  overlay: { flex: 1, zIndex: 1, gap: 4, paddingHorizontal: SCREEN_PADDING },
   transparent: { pointerEvents: 'box-none' },
 });

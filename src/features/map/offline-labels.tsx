@@ -27,7 +27,7 @@ export const OfflineLabels = memo(function OfflineLabels({
     <MapAnchor
       // A label that changes sides mounts again, so that it fades in there.
       key={`${id} ${offset.x} ${offset.y}`}
-      testID="map-label"
+      testID={`${kind}-label`}
       aria-hidden
       liveCamera={liveCamera}
       point={point}

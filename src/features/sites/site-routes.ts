@@ -17,9 +17,9 @@ export function openTransmitterDetail({ id, siteId }: Transmitter): void {
   router.navigate({ pathname: '/transmitter/[id]', params: { id, siteId } });
 }
 
-/** Closes every screen above the tabs. */
+/** Closes every screen above the tabs. `requestedAt` tells a repeated request from the last one. */
 export function showSiteOnMap(siteId: string): void {
-  router.dismissTo({ pathname: '/map', params: { siteId } });
+  router.dismissTo({ pathname: '/map', params: { siteId, requestedAt: Date.now() } });
 }
 
 export function openNewSiteEditor(coordinates?: Coordinates): void {
