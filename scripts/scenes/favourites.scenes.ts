@@ -18,7 +18,7 @@ function createListScene(scene: Scene): Scene {
 
 export const scenes: Scene[] = [
   { name: 'favourites-empty', route: '/favourites', expectedText: 'Star a site to keep it here.' },
-  createListScene({ name: 'favourites', expectedText: 'Swipe a site left' }),
+  createListScene({ name: 'favourites', expectedText: 'Swipe left to remove' }),
   createListScene({
     name: 'favourites-swipe',
     prepare: (page) => dragFavourite(page, 'Selby', -150),

@@ -1,5 +1,4 @@
 import { router, useScrollToTop } from 'expo-router';
-import MoveLeft from 'lucide-react-native/icons/move-left';
 import Star from 'lucide-react-native/icons/star';
 import { useRef, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -10,7 +9,6 @@ import { useSiteIndex, useSitesStore } from '../sites/sites-provider';
 import { CardSegment } from '../ui/card';
 import { EmptyState } from '../ui/empty-state';
 import { TabHeader } from '../ui/headers';
-import { Hint } from '../ui/hint';
 import { Screen } from '../ui/screen';
 import { Text } from '../ui/text';
 import { SCREEN_PADDING } from '../ui/theme';
@@ -20,17 +18,9 @@ function ListHeader(): ReactNode {
     <View style={styles.header}>
       <LocationNotice />
       <Text variant="caption" color="textSecondary">
-        Tap a site to point to it
+        Tap a site to point to it. Swipe left to remove.
       </Text>
     </View>
-  );
-}
-
-function SwipeHint(): ReactNode {
-  return (
-    <Hint icon={MoveLeft} style={styles.hint}>
-      Swipe a site left to remove it
-    </Hint>
   );
 }
 
@@ -66,7 +56,6 @@ export function FavouritesScreen(): ReactNode {
         keyExtractor={({ site }) => site.id}
         contentContainerStyle={styles.content}
         ListHeaderComponent={hasRows ? ListHeader : null}
-        ListFooterComponent={hasRows ? SwipeHint : null}
         ListEmptyComponent={NoFavourites}
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
@@ -79,8 +68,7 @@ export function FavouritesScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: SCREEN_PADDING },
-  header: { gap: 16, paddingTop: 4, paddingBottom: 8 },
   // The bottom padding lets the last row scroll clear of a toast.
-  hint: { justifyContent: 'center', paddingTop: 16, paddingBottom: 48 },
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_PADDING, paddingBottom: 80 },
+  header: { gap: 16, paddingTop: 4, paddingBottom: 8 },
 });

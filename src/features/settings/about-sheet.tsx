@@ -20,13 +20,13 @@ export function AboutSheet({ topic, onClose }: AboutSheetProps): ReactNode {
         <RowCard>
           {topic.entries.map(({ icon, heading, text }) => (
             <View key={heading} style={styles.entry}>
-              <Icon icon={icon} color="accent" />
-              <View style={styles.text}>
+              <View style={styles.heading}>
+                <Icon icon={icon} size={20} color="accent" />
                 <Text role="heading" variant="bodyStrong">
                   {heading}
                 </Text>
-                <Text color="textSecondary">{text}</Text>
               </View>
+              <Text color="textSecondary">{text}</Text>
             </View>
           ))}
         </RowCard>
@@ -36,6 +36,6 @@ export function AboutSheet({ topic, onClose }: AboutSheetProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  entry: { flexDirection: 'row', gap: 12, paddingHorizontal: 16, paddingVertical: 12 },
-  text: { flex: 1 },
+  entry: { gap: 4, paddingHorizontal: 16, paddingVertical: 12 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
 });

@@ -69,7 +69,7 @@ export const CREDITS_TOPIC: AboutTopic = {
     {
       icon: Type,
       heading: 'Typeface and icons',
-      text: 'Barlow, © The Barlow Project Authors, SIL Open Font License 1.1. Lucide, © Lucide Icons and Contributors, ISC License.',
+      text: 'Barlow © The Barlow Project Authors, SIL Open Font License 1.1.\nLucide © Lucide Icons and Contributors, ISC License.',
     },
   ],
 };

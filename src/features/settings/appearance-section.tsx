@@ -8,7 +8,7 @@ import { usePreference } from '../preferences/preferences-provider';
 import { RowCard } from '../ui/card';
 import { Section } from '../ui/section';
 import { SegmentedControl } from '../ui/segmented-control';
-import { useTheme } from '../ui/theme';
+import { LIGHT_THEME, useTheme } from '../ui/theme';
 import { ValueRow } from '../ui/value-row';
 
 const APPEARANCE_LABELS: Record<Preferences['appearance'], string> = {
@@ -25,12 +25,12 @@ function OfflineMapRow(): ReactNode {
       role="switch"
       aria-checked={prefersOfflineMap}
       label="Always use offline map"
-      description="Less detail than the Google map, but it uses no data"
+      description="Replaces the Google map and saves data"
       onPress={() => setPrefersOfflineMap(!prefersOfflineMap)}
       indicator={
         <Switch
           value={prefersOfflineMap}
-          thumbColor={colors.surface}
+          thumbColor={LIGHT_THEME.colors.surface}
           trackColor={{ false: colors.textSecondary, true: colors.accent }}
           ios_backgroundColor={colors.textSecondary}
         />
