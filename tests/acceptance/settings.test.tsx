@@ -35,6 +35,7 @@ describe('12. Appearance', () => {
     '/',
     '/favourites',
     '/arrow',
+    '/site-editor',
     `/site/${siteId}`,
     `/transmitter/${transmitterId}?siteId=${siteId}`,
   ])('%s is dark after a restart', async (route) => {

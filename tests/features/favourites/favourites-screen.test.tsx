@@ -2,6 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { LOCALITIES } from '../../../dev/localities';
 import { CURRENT_DATASET, CUSTOM_SITE } from '../../data/sample-records';
+import { advanceTime } from '../../support/app-lifecycle';
 import { pressControl, settleApp } from '../../support/render-app';
 import { rejectWrites, renderWithSavedSites } from '../../support/saved-sites';
 import { getRowLabels } from '../../support/screen-queries';
@@ -111,6 +112,15 @@ describe('Undo', () => {
     for (const button of screen.getAllByRole('button', { name: 'Undo' })) fireEvent.press(button);
     await settleApp();
     expect(getRowNames()).toEqual(ALL_NAMES);
+  });
+
+  test('leaves the screen after 8 seconds', async () => {
+    await renderFavourites();
+    await pressStar(CUSTOM_SITE);
+    await advanceTime(7000);
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+    await advanceTime(1000);
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
   test('reports a failed write and restores nothing', async () => {
