@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 
 import type { Browser } from 'playwright-core';
 
+import { assertAccessibleControls } from './preview/control-audit';
 import {
   launchChromium,
   openPreviewPage,
@@ -39,6 +40,7 @@ async function captureScene(
         path: `${OUTPUT_DIRECTORY}/${scene.name}.${variantName}.${colorScheme}.png`,
       });
     }
+    await assertAccessibleControls(page);
   } finally {
     await page.close();
   }
