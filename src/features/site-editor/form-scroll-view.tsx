@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardController,
@@ -13,7 +13,7 @@ import { SCREEN_PADDING } from '../ui/theme';
 /** From the caret to the keyboard: room for the rest of the field and a three-line error. */
 const KEYBOARD_CLEARANCE = 88;
 
-/** Keeps the focused field above the keyboard. */
+/** Keeps the focused field above the keyboard, and scrolls under the home indicator. */
 export function FormScrollView({ children }: { children: ReactNode }): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const { submitCount } = useFormState();
@@ -27,16 +27,20 @@ export function FormScrollView({ children }: { children: ReactNode }): ReactNode
   }, [submitCount]);
 
   return (
-    <KeyboardAwareScrollView
-      ref={scrollViewRef}
-      bottomOffset={KEYBOARD_CLEARANCE}
-      keyboardShouldPersistTaps="handled"
-      style={{ marginBottom: -bottom }}
-      contentContainerStyle={[styles.content, { paddingBottom: bottom + SCREEN_PADDING }]}
-    >
-      {children}
-    </KeyboardAwareScrollView>
+    <View style={[styles.container, { marginBottom: -bottom }]}>
+      <KeyboardAwareScrollView
+        ref={scrollViewRef}
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: bottom + SCREEN_PADDING }]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: 12, paddingHorizontal: SCREEN_PADDING } });
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { gap: 12, paddingHorizontal: SCREEN_PADDING },
+});

@@ -18,7 +18,7 @@ export function SaveFailureNotice(): ReactNode {
       <Notice
         graphic={<Icon icon={CircleAlert} size={28} color="error" />}
         title={TITLE}
-        message="Your details are still here. Check that your phone has free space, then save again."
+        message="Check your phone's free space and try again."
       />
     </View>
   );
