@@ -11,13 +11,14 @@ import type { WorldPoint } from './map-projection';
 import { addOverscan, calculateWorldBounds, type MapViewport } from './map-viewport';
 import type { Town } from './town';
 
+export const LABEL_FONT_SIZE = 13;
 export const LABEL_HEIGHT = 16;
-/** An upper estimate for the caption font, since text cannot be measured before it is rendered. */
+/** An estimate at `LABEL_FONT_SIZE`, since text cannot be measured before it is rendered. */
 const CHARACTER_WIDTH = 6.6;
-const LABEL_PADDING = 8;
+const LABEL_PADDING = 13;
 const LABEL_SPACING = 16;
 /** Distances from a point to its label. The larger ones clear a marker on that point. */
-const LABEL_GAPS = [3, 13, 20, 30];
+const LABEL_GAPS = [3, 13, 22];
 const MAX_LABEL_COUNT = 40;
 const MAX_TOWN_CANDIDATE_COUNT = 60;
 /** In screen points. The label of a town any nearer to a larger one could be read as naming that. */
@@ -75,7 +76,14 @@ function addOffsets(first: ScreenOffset, second: ScreenOffset): ScreenOffset {
   return { x: first.x + second.x, y: first.y + second.y };
 }
 
-/** Tries right, left, below and above at each gap. `null` if every position is obstructed. */
+/** In order of preference. A town's name is centred on it; a pin's is beside it, off its line. */
+function listLabelPositions({ kind }: LabelCandidate, width: number, gap: number): ScreenOffset[] {
+  const vertical = [1, -1].map((sign) => ({ x: 0, y: sign * (gap + LABEL_HEIGHT / 2) }));
+  const horizontal = [1, -1].map((sign) => ({ x: sign * (gap + width / 2), y: 0 }));
+  return kind === 'town' ? [...vertical, ...horizontal] : [...horizontal, ...vertical];
+}
+
+/** `null` if every position is obstructed. */
 function placeLabel(
   candidate: LabelCandidate,
   obstacles: readonly Bounds[],
@@ -87,13 +95,10 @@ function placeLabel(
   const maxGap = Math.max(...LABEL_GAPS);
   const searchBounds = createBounds(anchor, 2 * (width + maxGap), 2 * (LABEL_HEIGHT + maxGap));
   const nearbyObstacles = obstacles.filter((obstacle) => doBoundsOverlap(obstacle, searchBounds));
-  for (const gap of LABEL_GAPS) {
-    const offset = [
-      { x: gap + width / 2, y: 0 },
-      { x: -gap - width / 2, y: 0 },
-      { x: 0, y: gap + LABEL_HEIGHT / 2 },
-      { x: 0, y: -gap - LABEL_HEIGHT / 2 },
-    ].find((position) => {
+  // A search puts its result under the crosshair, which the smallest gap does not clear.
+  const isCentred = Math.hypot(anchor.x, anchor.y) < 1;
+  for (const gap of isCentred ? LABEL_GAPS.slice(1) : LABEL_GAPS) {
+    const offset = listLabelPositions(candidate, width, gap).find((position) => {
       const bounds = createBounds(addOffsets(anchor, position), width, LABEL_HEIGHT);
       return !nearbyObstacles.some((obstacle) => doBoundsOverlap(obstacle, bounds));
     });

@@ -6,6 +6,8 @@ import type { Town } from './town';
 export interface MapSearchResults {
   sites: IndexedSite[];
   towns: Town[];
+  /** How many of the leading `sites` have a name that starts with the query. */
+  namedSiteCount: number;
 }
 
 /** Exact names first, then names that start with `key`, then the rest, each in its given order. */
@@ -24,8 +26,10 @@ export function searchMap(
 ): MapSearchResults {
   const key = createSearchKey(query);
   const matchingTowns = key === '' ? [] : towns.filter(({ nameKey }) => nameKey.includes(key));
+  const sites = rankByName(searchSites(siteIndex, query), key);
   return {
-    sites: rankByName(searchSites(siteIndex, query), key),
+    sites,
     towns: rankByName(matchingTowns, key),
+    namedSiteCount: sites.filter(({ nameKey }) => nameKey.startsWith(key)).length,
   };
 }

@@ -1,5 +1,5 @@
 import { geoMercator } from 'd3-geo';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { australianCoordinates, createViewport, ZOOM_LEVELS } from './map-viewports';
 import { LOCALITIES } from '../../dev/localities';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MAX_ZOOM, MIN_ZOOM } from '../../src/domain/map-camera';
 import { projectCoordinates } from '../../src/domain/map-projection';

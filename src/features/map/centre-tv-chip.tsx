@@ -44,7 +44,9 @@ export function CentreTvChip({ camera, onSelectSite }: CentreTvChipProps): React
           <ScrollContent>
             {bestChoice && (
               <>
-                <Hint>Best first, measured from the crosshair. Hills can block a signal.</Hint>
+                <Hint>
+                  Best first, measured from the centre of the map. Hills can block a signal.
+                </Hint>
                 <RowCard>
                   {choices.map((choice) => (
                     <TvChoiceRow
@@ -59,7 +61,7 @@ export function CentreTvChip({ camera, onSelectSite }: CentreTvChipProps): React
             )}
             {choices.every(({ signalGrade }) => signalGrade === 'Weak') && (
               <Hint icon={SatelliteDish} color="warning">
-                An antenna may not work at the crosshair. Plan on VAST satellite TV there.
+                An antenna may not work at this spot. Plan on VAST satellite TV.
               </Hint>
             )}
           </ScrollContent>

@@ -69,7 +69,6 @@ export function createMapGesture({
     .onEnd(() => settleCamera(live));
 
   const doubleTap = Gesture.Tap()
-    .withTestId('map-double-tap')
     .numberOfTaps(2)
     .maxDelay(MAX_DOUBLE_TAP_DELAY_MS)
     .maxDistance(MAX_DOUBLE_TAP_DISTANCE)
@@ -78,18 +77,12 @@ export function createMapGesture({
     });
 
   const tap = Gesture.Tap()
-    .withTestId('map-tap')
     .maxDistance(MAX_TAP_DISTANCE)
     .onStart(() => scheduleOnRN(onTap));
 
-  const longPress = Gesture.LongPress()
-    .withTestId('map-long-press')
-    .onStart(({ x, y }) => {
-      scheduleOnRN(
-        onLongPress,
-        calculateWorldPoint(camera.get(), calculateCentreOffset(size, x, y)),
-      );
-    });
+  const longPress = Gesture.LongPress().onStart(({ x, y }) => {
+    scheduleOnRN(onLongPress, calculateWorldPoint(camera.get(), calculateCentreOffset(size, x, y)));
+  });
 
   return Gesture.Race(
     Gesture.Simultaneous(pan, pinch),

@@ -12,7 +12,7 @@ import { SiteCallout } from './site-callout';
 import { useMapViewport } from './use-map-viewport';
 import { useRequestedSite } from './use-requested-site';
 import { useTileMap } from './use-tile-map';
-import { areCamerasClose, calculateScreenOffset, panCamera } from '../../domain/map-camera';
+import { calculateScreenOffset, panCamera } from '../../domain/map-camera';
 import {
   buildClusterIndex,
   findExpansionZoom,
@@ -32,7 +32,7 @@ const TOWN_ZOOM = 9;
 /** The strip along the bottom edge that holds the scale bar, or Google's logo. */
 const FOOTER_HEIGHT = 32;
 /** The height of the footer, the callout and the chip above it, at the default text size. */
-const CALLOUT_CLEARANCE = 256;
+const CALLOUT_CLEARANCE = 264;
 
 export function MapScreen(): ReactNode {
   const { sites } = useSiteIndex();
@@ -45,6 +45,9 @@ export function MapScreen(): ReactNode {
   const [coincidentSites, setCoincidentSites] = useState<IndexedSite[] | null>(null);
   const selectedSite = useSite(selectedSiteId) ?? null;
   const { camera } = viewport;
+  // The height below the centre that stays visible with the callout open.
+  const clearHeight = Math.max(0, viewport.height / 2 - CALLOUT_CLEARANCE * fontScale);
+  const isLegendVisible = selectedSite === null || clearHeight > 0;
 
   const userPoint = useMemo(() => position && projectCoordinates(position), [position]);
   const selectedPoint = useMemo(
@@ -65,8 +68,7 @@ export function MapScreen(): ReactNode {
   /** Moves the map only as far as it takes to keep the pin above the callout. */
   function selectSite(site: IndexedSite): void {
     setSelectedSiteId(site.id);
-    const maxOffsetY = Math.max(0, viewport.height / 2 - CALLOUT_CLEARANCE * fontScale);
-    const overlap = calculateScreenOffset(camera, projectCoordinates(site)).y - maxOffsetY;
+    const overlap = calculateScreenOffset(camera, projectCoordinates(site)).y - clearHeight;
     if (overlap > 0) moveCamera(panCamera(camera, { x: 0, y: -overlap }));
   }
 
@@ -83,9 +85,6 @@ export function MapScreen(): ReactNode {
 
   useRequestedSite(showSite);
 
-  // A centred pin marks the centre itself, and the crosshair would cover it.
-  const isPinCentred =
-    selectedPoint !== null && areCamerasClose(camera, { ...camera, ...selectedPoint }, 4, 0);
   const map = (
     <View onLayout={recordLayout} style={StyleSheet.absoluteFill}>
       <MapRenderer
@@ -100,7 +99,7 @@ export function MapScreen(): ReactNode {
         onBackgroundPress={clearSelection}
         onLongPress={openNewSiteEditor}
       />
-      {!isPinCentred && <Crosshair />}
+      <Crosshair camera={camera} markerPoints={[userPoint, ...markers.map(({ point }) => point)]} />
     </View>
   );
 
@@ -117,7 +116,7 @@ export function MapScreen(): ReactNode {
       <View style={styles.footer}>
         <View style={styles.controls}>
           <View style={styles.legend}>
-            <MapLegend isOffline={!tileMap.isReady} />
+            {isLegendVisible && <MapLegend isOffline={!tileMap.isReady} />}
           </View>
           <CameraButtons camera={camera} userPoint={userPoint} onMove={moveCamera} />
         </View>

@@ -6,7 +6,7 @@ import { loadTowns } from './basemap-assets';
 import { createCentredStyle } from './centred-style';
 import { MapAnchor } from './map-anchor';
 import type { MapCamera } from '../../domain/map-camera';
-import { LABEL_HEIGHT, placeMapLabels } from '../../domain/map-labels';
+import { LABEL_FONT_SIZE, LABEL_HEIGHT, placeMapLabels } from '../../domain/map-labels';
 import type { MapRendererProps } from '../dependencies/map-renderer-props';
 import { Text } from '../ui/text';
 import { useTheme } from '../ui/theme';
@@ -51,6 +51,7 @@ export const OfflineLabels = memo(function OfflineLabels({
         isCentred
         numberOfLines={1}
         allowFontScaling={false}
+        style={styles.text}
       >
         {text}
       </Text>
@@ -60,5 +61,6 @@ export const OfflineLabels = memo(function OfflineLabels({
 
 const styles = StyleSheet.create({
   label: { pointerEvents: 'none' },
+  text: { fontSize: LABEL_FONT_SIZE, lineHeight: LABEL_HEIGHT },
   townDot: { ...createCentredStyle({ width: 4, height: 4 }), borderRadius: 2 },
 });

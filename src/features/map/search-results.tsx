@@ -18,8 +18,8 @@ import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
 const PAGE_SIZE = 20;
-/** Few enough to leave the first town above the keyboard. */
-const SITE_COUNT_BEFORE_TOWNS = 2;
+/** More sites than this would push the towns behind the keyboard. */
+const MAX_SITE_COUNT_BEFORE_TOWNS = 2;
 
 interface SearchResultsProps {
   query: string;
@@ -46,11 +46,14 @@ export function SearchResults({
   const siteIndex = useSiteIndex();
   const position = usePosition();
   const [extraSiteCount, setExtraSiteCount] = useState(0);
-  const { sites, towns } = useMemo(
+  const { sites, towns, namedSiteCount } = useMemo(
     () => searchMap(siteIndex, loadTowns(), query),
     [siteIndex, query],
   );
-  const siteCount = (towns.length > 0 ? SITE_COUNT_BEFORE_TOWNS : PAGE_SIZE) + extraSiteCount;
+  const initialSiteCount =
+    towns.length > 0 ? Math.min(namedSiteCount, MAX_SITE_COUNT_BEFORE_TOWNS) : PAGE_SIZE;
+  const siteCount = initialSiteCount + extraSiteCount;
+  const hiddenSites = formatCount(sites.length - siteCount, siteCount > 0 ? 'more site' : 'site');
 
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.container}>
@@ -75,7 +78,7 @@ export function SearchResults({
               {sites.length > siteCount && (
                 <Button
                   variant="link"
-                  label={formatCount(sites.length - siteCount, 'more site')}
+                  label={`Show ${hiddenSites}`}
                   onPress={() => setExtraSiteCount(extraSiteCount + PAGE_SIZE)}
                 />
               )}

@@ -9,9 +9,9 @@ import { pressControl, renderApp, settleApp } from '../../support/render-app';
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
 // react-native-maps checks for its native views on import.
 UIManager.hasViewManagerConfig = () => true;
-const { default: MapView, Polyline } = require('react-native-maps');
+const { default: MapView, Polyline } = jest.requireActual('react-native-maps');
 
-const { GoogleTileMap } = require('../../../src/features/map/google-tile-map');
+const { GoogleTileMap } = jest.requireActual('../../../src/features/map/google-tile-map');
 
 const HOBART_REGION = { ...LOCALITIES.Hobart, latitudeDelta: 0.2, longitudeDelta: 0.2 };
 

@@ -103,11 +103,11 @@ describe('search', () => {
     expectLordHoweSelected();
   });
 
-  test('sites beyond the first two are one press away', async () => {
+  test('sites that only serve a matching town are one press away', async () => {
     await renderApp({ route: '/map' });
     await typeText('Search the map', 'Bundaberg');
-    await pressControl(/more sites?$/);
-    expect(screen.getAllByTestId('site-row').length).toBeGreaterThan(2);
+    await pressControl('Show 3 sites');
+    expect(screen.getAllByTestId('site-row')).toHaveLength(3);
   });
 
   test('a query with no match says so', async () => {
