@@ -22,6 +22,18 @@ function selectMountDandenong(page: Page): Promise<void> {
   return selectResult(page, 'Mount Dandenong', /^Mount Dandenong, .*Digital TV/);
 }
 
+async function addSiteByLongPress(page: Page): Promise<void> {
+  await page.getByTestId('offline-map').hover({ position: { x: 90, y: 240 } });
+  await page.mouse.down();
+  await page.waitForURL(/site-editor/);
+  await page.mouse.up();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Hill test');
+  await page.getByRole('radio', { name: 'FM' }).click();
+  await page.getByRole('textbox', { name: 'Frequency' }).fill('99.9');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Hill test custom pin');
+}
+
 const mapScenes: Scene[] = [
   { name: 'map-regional', expectedText: 'TV at map centre' },
   {
@@ -46,6 +58,7 @@ const mapScenes: Scene[] = [
     prepare: (page) => pressButton(page, 'Zoom out', 3),
     expectedText: '200 km',
   },
+  { name: 'map-custom-site', prepare: addSiteByLongPress, expectedText: 'Point to site' },
   {
     name: 'map-search',
     prepare: (page) => page.getByLabel('Search the map').fill('Bundaberg'),

@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
+import { fillValidSite } from '../features/site-editor/editor-harness';
 import { pressControl, renderApp, typeText } from '../support/render-app';
 
 describe('7. Favourite', () => {
@@ -21,6 +22,19 @@ describe('7. Favourite', () => {
     await restartApp('/favourites');
     expect(screen.getByRole('button', { name: /^Frankston, / })).toBeVisible();
   });
+});
+
+test('8. Custom site creation: a site added offline shows on an open Map', async () => {
+  await renderApp({
+    route: '/map',
+    simulatorState: { isOnline: false, position: { latitude: -33.99, longitude: 151 } },
+  });
+  await pressControl('Nearby', 'tab');
+  await pressControl('Add a custom site');
+  await fillValidSite();
+  await pressControl('Save');
+  await pressControl('Map', 'tab');
+  expect(screen.getByRole('button', { name: 'Hill test custom pin, FM' })).toBeOnTheScreen();
 });
 
 test('searching for Bundaberg names Mount Goonaneman as its TV site', async () => {
