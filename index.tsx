@@ -4,6 +4,7 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { loadBundledDataset } from './src/data/bundled-dataset';
 import {
@@ -23,7 +24,10 @@ import { asyncStoragePreferencesRepository } from './src/data/preferences-reposi
 import type { AppDependencies } from './src/features/dependencies/app-dependencies';
 import { DeviceCameraPreview } from './src/features/explore/device-camera-preview';
 import { DeviceHeadingSensor } from './src/features/heading/device-heading-sensor';
+import { GoogleTileMap } from './src/features/map/google-tile-map';
 import { AppRoot } from './src/features/navigation/app-root';
+
+const hasGoogleMapsKey = Constants.expoConfig?.extra?.hasGoogleMapsKey[Platform.OS] === true;
 
 const dependencies: AppDependencies = {
   appVersion: Constants.expoConfig?.version ?? '',
@@ -39,7 +43,7 @@ const dependencies: AppDependencies = {
   HeadingSensor: DeviceHeadingSensor,
   cameraPermission: expoCameraPermission,
   CameraPreview: DeviceCameraPreview,
-  TileMap: null,
+  TileMap: hasGoogleMapsKey ? GoogleTileMap : null,
   haptics: expoHaptics,
   keepAwake: expoKeepAwake,
   systemAppearance: deviceAppearance,

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen } from '@testing-library/react-native';
+import { Camera } from 'expo-camera';
+import Constants from 'expo-constants';
 import { impactAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import * as SplashScreen from 'expo-splash-screen';
 import { openDatabaseAsync } from 'expo-sqlite';
-import { AppRegistry, Platform } from 'react-native';
+import { AppRegistry, Platform, UIManager } from 'react-native';
 import { makeMutable, useAnimatedSensor } from 'react-native-reanimated';
 
 import { LOCALITIES } from '../../dev/localities';
@@ -29,10 +31,18 @@ jest.mock(
   'expo-location/build/ExpoLocation',
   () => jest.requireActual('../support/fake-expo-location-module').nativeLocation,
 );
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: () => ({ remove() {} }),
+  getNetworkStateAsync: async () => ({ isInternetReachable: true }),
+}));
 jest.mock('expo-splash-screen');
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
 
+/** Loads the entry point of a build that has a Google Maps key for Android only. */
 function loadRegisteredApp() {
+  Constants.expoConfig.extra = { hasGoogleMapsKey: { ios: false, android: true } };
+  UIManager.hasViewManagerConfig = () => true;
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   jest.requireActual('../../index');
   const [, getComponent] = registerComponent.mock.calls.find(([appKey]) => appKey === 'main');
@@ -96,4 +106,23 @@ test('expanded mode keeps the screen awake', async () => {
   await pressControl(/^Best for TV/);
   await pressControl('Expand');
   expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+});
+
+test('Explore labels the best TV site over the device camera', async () => {
+  jest.spyOn(Camera, 'getCameraPermissionsAsync').mockResolvedValue({ granted: true });
+  await pressControl('Explore', 'tab');
+  await emitRotationSample('camera_azimuth0_elevation0_roll0');
+  expect(screen.root.findAllByProps({ facing: 'back' })).not.toHaveLength(0);
+  expect(screen.getByRole('button', { name: /^Mount Dandenong.*Best for TV$/ })).toBeVisible();
+});
+
+test('Map shows pins', async () => {
+  await pressControl('Map', 'tab');
+  expect(screen.getByRole('button', { name: /^Frankston pin/ })).toBeOnTheScreen();
+});
+
+test("Map mounts Google's renderer only on the platform that has a key", async () => {
+  await pressControl('Map', 'tab');
+  const nativeMaps = screen.queryAllByTestId('google-map', { includeHiddenElements: true });
+  expect(nativeMaps).toHaveLength(Platform.select({ ios: 0, android: 1 }));
 });

@@ -1,5 +1,9 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import MapIcon from 'lucide-react-native/icons/map';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
+import Scan from 'lucide-react-native/icons/scan';
+import Settings from 'lucide-react-native/icons/settings';
+import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +12,13 @@ import { Text } from '../ui/text';
 import { useTheme } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
 
-const TABS = [{ name: 'index', title: 'Nearby', icon: RadioTower }];
+const TABS = [
+  { name: 'index', title: 'Nearby', icon: RadioTower },
+  { name: 'map', title: 'Map', icon: MapIcon },
+  { name: 'explore', title: 'Explore', icon: Scan },
+  { name: 'favourites', title: 'Favourites', icon: Star },
+  { name: 'settings', title: 'Settings', icon: Settings },
+];
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { colors } = useTheme();
