@@ -4,14 +4,37 @@ import { fillValidSite, readCustomSites } from '../features/site-editor/editor-h
 import { pressControl, renderApp } from '../support/render-app';
 import { getRowLabels } from '../support/screen-queries';
 
-test('8. Custom site creation: a site added offline shows in the Nearby list', async () => {
-  await renderApp({
-    simulatorState: { isOnline: false, position: { latitude: -33.99, longitude: 151 } },
+describe('8. Custom site creation, offline', () => {
+  beforeEach(async () => {
+    await renderApp({
+      route: '/map',
+      simulatorState: {
+        isOnline: false,
+        position: { latitude: -33.99, longitude: 151 },
+        trueHeadingDeg: 180,
+        cameraPermission: 'granted',
+      },
+      preferences: { exploreRadiusKm: 25 },
+    });
+    await pressControl('Nearby', 'tab');
+    await pressControl('Add a custom site');
+    await fillValidSite();
+    await pressControl('Save');
   });
-  await pressControl('Add a custom site');
-  await fillValidSite();
-  await pressControl('Save');
-  expect(getRowLabels()).toContainEqual(expect.stringMatching(/^Hill test, 1\.1 km south, FM/));
+
+  test('the site shows in the Nearby list', () => {
+    expect(getRowLabels()).toContainEqual(expect.stringMatching(/^Hill test, 1\.1 km south, FM/));
+  });
+
+  test('the site shows on a Map that was already open', async () => {
+    await pressControl('Map', 'tab');
+    expect(screen.getByRole('button', { name: 'Hill test custom pin, FM' })).toBeOnTheScreen();
+  });
+
+  test('the site shows in Explore', async () => {
+    await pressControl('Explore', 'tab');
+    expect(screen.getByRole('button', { name: /^Hill test/ })).toBeVisible();
+  });
 });
 
 test('9. Frequency validation: FM 120 MHz shows an inline error and saves nothing', async () => {

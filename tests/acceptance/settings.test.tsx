@@ -33,6 +33,7 @@ describe('12. Appearance', () => {
 
   test.each([
     '/',
+    '/explore',
     '/favourites',
     '/arrow',
     '/site-editor',

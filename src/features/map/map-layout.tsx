@@ -2,9 +2,13 @@ import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { loadTowns } from './basemap-assets';
 import { SearchResults } from './search-results';
+import { searchMap } from '../../domain/map-search';
+import { createSearchKey } from '../../domain/search-key';
 import type { IndexedSite } from '../../domain/site-index';
 import type { Town } from '../../domain/town';
+import { useSiteIndex } from '../sites/sites-provider';
 import { SearchField } from '../ui/search-field';
 import { SCREEN_PADDING, useTheme } from '../ui/theme';
 import { useSearchText } from '../ui/use-search-text';
@@ -27,11 +31,32 @@ export function MapLayout({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { searchText, query, setSearchText } = useSearchText();
+  const siteIndex = useSiteIndex();
   const isSearching = query !== '';
 
   function closeSearch(): void {
     Keyboard.dismiss();
     setSearchText('');
+  }
+
+  function selectSite(site: IndexedSite): void {
+    closeSearch();
+    onSelectSite(site);
+  }
+
+  function selectTown(town: Town): void {
+    closeSearch();
+    onSelectTown(town);
+  }
+
+  /** Goes to the result that the text identifies. An ambiguous search keeps its list. */
+  function submitSearch(): void {
+    const { sites, towns } = searchMap(siteIndex, loadTowns(), searchText);
+    const searchKey = createSearchKey(searchText);
+    const [town, namesakeTown] = towns.filter(({ nameKey }) => nameKey === searchKey);
+    const [site, otherSite] = sites;
+    if (town && !namesakeTown) selectTown(town);
+    else if (site && !otherSite && towns.length === 0) selectSite(site);
   }
 
   return (
@@ -48,19 +73,10 @@ export function MapLayout({
           placeholder="Find a site or town"
           value={searchText}
           onChangeText={setSearchText}
+          onSubmit={submitSearch}
         />
         {isSearching ? (
-          <SearchResults
-            query={query}
-            onSelectSite={(site) => {
-              closeSearch();
-              onSelectSite(site);
-            }}
-            onSelectTown={(town) => {
-              closeSearch();
-              onSelectTown(town);
-            }}
-          />
+          <SearchResults query={query} onSelectSite={selectSite} onSelectTown={selectTown} />
         ) : (
           children
         )}

@@ -14,6 +14,8 @@ interface SearchFieldProps {
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
+  /** Called by the keyboard's search key. */
+  onSubmit?: () => void;
 }
 
 export function SearchField({
@@ -21,6 +23,7 @@ export function SearchField({
   placeholder,
   value,
   onChangeText,
+  onSubmit,
 }: SearchFieldProps): ReactNode {
   const { colors, colorScheme } = useTheme();
   return (
@@ -32,6 +35,7 @@ export function SearchField({
         placeholder={placeholder}
         value={value}
         onChangeText={onChangeText}
+        onSubmitEditing={onSubmit}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
