@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, type Action } from './button';
 import { Card } from './card';
 import { Text } from './text';
+import { useIsTextLarge } from './use-is-text-large';
 
 interface NoticeProps {
   /** An `Icon`, a spinner or a small drawing. */
@@ -15,11 +16,12 @@ interface NoticeProps {
 
 /** An inline banner that explains a state and offers the next step. */
 export function Notice({ graphic, title, message, action }: NoticeProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
+      <View style={[styles.content, !isTextLarge && styles.row]}>
         {graphic}
-        <View accessible role="alert" aria-live="polite" style={styles.text}>
+        <View accessible role="alert" aria-live="polite" style={!isTextLarge && styles.rowText}>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="detail" color="textSecondary">
             {message}
@@ -33,6 +35,7 @@ export function Notice({ graphic, title, message, action }: NoticeProps): ReactN
 
 const styles = StyleSheet.create({
   card: { gap: 12, paddingHorizontal: 16, paddingVertical: 12 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  text: { flex: 1 },
+  content: { gap: 12 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  rowText: { flex: 1 },
 });
