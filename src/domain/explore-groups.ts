@@ -1,13 +1,13 @@
-import { calculateAngleDifferenceDeg } from './angle';
-import { calculateBearingDeg, calculateDistanceKm, type Coordinates } from './geodesy';
+import { groupCoLocatedMasts, type SiteOffset } from './co-location';
+import { calculateBearingDeg, type Coordinates } from './geodesy';
 import { TRANSMITTER_TYPES, type TransmitterType } from './site';
-import { findSitesWithinRadius, type SiteDistance } from './site-distance';
+import { findSitesWithinRadius } from './site-distance';
 import type { IndexedSite, SiteIndex } from './site-index';
-import { CO_LOCATION_RADIUS_KM, type TvRecommendation } from './tv-recommendation';
+import { filterSitesByType } from './site-list';
+import type { TvRecommendation } from './tv-recommendation';
 
 /** The furthest that a mast may be from the stem of the label that it shares. */
 const MAX_GROUP_ANGLE_DEG = 3;
-const BUCKET_COUNT = 360 / MAX_GROUP_ANGLE_DEG;
 
 export interface ExploreQuery {
   origin: Coordinates;
@@ -18,8 +18,7 @@ export interface ExploreQuery {
   tvRecommendations: readonly TvRecommendation[];
 }
 
-interface RankedSite extends SiteDistance {
-  bearingDeg: number;
+interface RankedSite extends SiteOffset {
   isBestForTv: boolean;
 }
 
@@ -47,8 +46,7 @@ function rankSites(
 ): RankedSite[] {
   const selectedTypes = types.length > 0 ? types : TRANSMITTER_TYPES;
   const tvChoices = selectedTypes.includes('DTV') ? tvRecommendations.map(({ site }) => site) : [];
-  return findSitesWithinRadius(siteIndex.sites, origin, radiusKm)
-    .filter(({ site }) => site.types.some((type) => selectedTypes.includes(type)))
+  return findSitesWithinRadius(filterSitesByType(siteIndex.sites, types), origin, radiusKm)
     .map(({ site, distanceKm }) => ({
       site,
       distanceKm,
@@ -60,34 +58,10 @@ function rankSites(
     .sort((first, second) => first.tier - second.tier || second.powerWatts - first.powerWatts);
 }
 
-function canShareLabel(first: RankedSite, second: RankedSite): boolean {
-  return (
-    // This comparison rejects most pairs before any trigonometry.
-    Math.abs(first.distanceKm - second.distanceKm) <= CO_LOCATION_RADIUS_KM &&
-    first.site.source === 'official' &&
-    second.site.source === 'official' &&
-    Math.abs(calculateAngleDifferenceDeg(first.bearingDeg, second.bearingDeg)) <=
-      MAX_GROUP_ANGLE_DEG &&
-    calculateDistanceKm(first.site, second.site) <= CO_LOCATION_RADIUS_KM
-  );
-}
-
 /** Every site that matches `query`, in exactly one group. The most important group is first. */
 export function groupExploreSites(siteIndex: SiteIndex, query: ExploreQuery): SiteGroup[] {
-  const groups: SiteGroup[] = [];
-  // Each group is in its own bearing's bucket and both adjacent ones, so a site searches only one.
-  const buckets = Array.from({ length: BUCKET_COUNT }, (): SiteGroup[] => []);
-  for (const rankedSite of rankSites(siteIndex, query)) {
-    const { site, distanceKm, bearingDeg, isBestForTv } = rankedSite;
-    const bucketIndex = Math.floor(bearingDeg / MAX_GROUP_ANGLE_DEG);
-    const existingGroup = buckets[bucketIndex]?.find((group) => canShareLabel(group, rankedSite));
-    if (existingGroup) {
-      existingGroup.masts.push(site);
-      continue;
-    }
-    const group = { site, distanceKm, bearingDeg, isBestForTv, masts: [site] };
-    groups.push(group);
-    for (const offset of [-1, 0, 1]) buckets.at((bucketIndex + offset) % BUCKET_COUNT)?.push(group);
-  }
-  return groups;
+  return groupCoLocatedMasts(rankSites(siteIndex, query), MAX_GROUP_ANGLE_DEG).map((group) => {
+    const { site, distanceKm, bearingDeg, isBestForTv } = group[0];
+    return { site, distanceKm, bearingDeg, isBestForTv, masts: group.map((mast) => mast.site) };
+  });
 }

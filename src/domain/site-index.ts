@@ -51,8 +51,18 @@ function indexSite(site: Site, transmitters: Transmitter[]): IndexedSite {
   const presentTypes = transmitters.map((transmitter) => transmitter.type);
   const types = TRANSMITTER_TYPES.filter((type) => presentTypes.includes(type));
   const hasTemporaryLicence = transmitters.some((transmitter) => transmitter.temporary);
+  // Naming each field gives every site one object shape; a spread makes later queries slower.
   return {
-    ...site,
+    id: site.id,
+    source: site.source,
+    name: site.name,
+    officialName: site.officialName,
+    latitude: site.latitude,
+    longitude: site.longitude,
+    licenceArea: site.licenceArea,
+    state: site.state,
+    createdAt: site.createdAt,
+    updatedAt: site.updatedAt,
     transmitters,
     types,
     hasTemporaryLicence,

@@ -1,7 +1,7 @@
 import type { Dataset, DatasetMeta } from './dataset';
 import type { Favourite, Site, Transmitter } from './site';
 
-export interface StoredSiteData {
+interface StoredSiteData {
   sites: Site[];
   /** The transmitters of each site are in the order in which they were saved. */
   transmitters: Transmitter[];

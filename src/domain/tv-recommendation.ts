@@ -1,19 +1,17 @@
-import { calculateAngleDifferenceDeg } from './angle';
-import { calculateBearingDeg, calculateDistanceKm, type Coordinates } from './geodesy';
+import { CO_LOCATION_RADIUS_KM, groupCoLocatedMasts, type SiteOffset } from './co-location';
+import { calculateBearingDeg, type Coordinates } from './geodesy';
 import type { Transmitter } from './site';
-import { findSitesWithinRadius, sortSitesByDistance, type SiteDistance } from './site-distance';
+import { findSitesWithinRadius, sortSitesByDistance } from './site-distance';
 import type { IndexedSite, SiteIndex } from './site-index';
 import { calculateSignalScoreDb, getSignalGrade, type SignalGrade } from './tv-signal';
 
-export const CO_LOCATION_RADIUS_KM = 3;
 const CO_LOCATION_ANGLE_DEG = 15;
 const MAX_RANGE_KM = 150;
 const MAX_RECOMMENDATION_COUNT = 3;
 const MIN_BROADCASTER_COUNT = 3;
 const FEW_BROADCASTERS_PENALTY_DB = 10;
 
-interface TvCandidate extends SiteDistance {
-  bearingDeg: number;
+interface TvCandidate extends SiteOffset {
   signalScoreDb: number;
   transmitters: Transmitter[];
 }
@@ -67,32 +65,19 @@ function findCandidates(siteIndex: SiteIndex, origin: Coordinates): TvCandidate[
     .sort((first, second) => second.signalScoreDb - first.signalScoreDb);
 }
 
-function areCoLocated(first: TvCandidate, second: TvCandidate): boolean {
-  // By the triangle inequality, this rejects most pairs without trigonometry.
-  if (Math.abs(first.distanceKm - second.distanceKm) > CO_LOCATION_RADIUS_KM) return false;
-  const angleDeg = Math.abs(calculateAngleDifferenceDeg(first.bearingDeg, second.bearingDeg));
-  return (
-    angleDeg <= CO_LOCATION_ANGLE_DEG &&
-    calculateDistanceKm(first.site, second.site) <= CO_LOCATION_RADIUS_KM
-  );
-}
-
 function groupCandidates(candidates: readonly TvCandidate[]): TvRecommendation[] {
-  const groups: TvRecommendation[] = [];
-  for (const candidate of candidates) {
-    const group = groups.find((strongerGroup) => areCoLocated(strongerGroup, candidate));
-    if (group) {
-      group.masts.push(candidate.site);
-      group.transmitters = [...group.transmitters, ...candidate.transmitters];
-    } else {
-      groups.push({
-        ...candidate,
-        masts: [candidate.site],
-        signalGrade: getSignalGrade(candidate.signalScoreDb),
-      });
-    }
-  }
-  return groups;
+  return groupCoLocatedMasts(candidates, CO_LOCATION_ANGLE_DEG).map((group) => {
+    const { site, distanceKm, bearingDeg, signalScoreDb } = group[0];
+    return {
+      site,
+      distanceKm,
+      bearingDeg,
+      signalScoreDb,
+      signalGrade: getSignalGrade(signalScoreDb),
+      masts: group.map((mast) => mast.site),
+      transmitters: group.flatMap((mast) => mast.transmitters),
+    };
+  });
 }
 
 function calculateRankingScoreDb({ signalScoreDb, transmitters }: TvRecommendation): number {

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
+import { CO_LOCATION_RADIUS_KM } from '../../domain/co-location';
 import { sortSitesByDistance } from '../../domain/site-distance';
 import type { IndexedSite } from '../../domain/site-index';
-import { CO_LOCATION_RADIUS_KM } from '../../domain/tv-recommendation';
 import { usePosition } from '../location/location-provider';
 import { openSiteDetail } from '../sites/site-routes';
 import { SiteRow } from '../sites/site-row';
