@@ -21,7 +21,7 @@ const LIGHT_COLORS = {
   scrim: '#0C141280',
 };
 
-export type Colors = typeof LIGHT_COLORS;
+type Colors = typeof LIGHT_COLORS;
 export type ColorToken = keyof Colors;
 
 const DARK_COLORS: Colors = {
