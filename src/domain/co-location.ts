@@ -1,15 +1,25 @@
 import { calculateAngleDifferenceDeg } from './angle';
-import { calculateDistanceKm } from './geodesy';
-import type { SiteDistance } from './site-distance';
+import { calculateBearingDeg, calculateDistanceKm, type Coordinates } from './geodesy';
+import type { IndexedSite } from './site-index';
 
 export const CO_LOCATION_RADIUS_KM = 3;
 
 /** A site's distance and bearing from one origin. */
-export interface SiteOffset extends SiteDistance {
+export interface SiteOffset {
+  site: IndexedSite;
+  distanceKm: number;
   bearingDeg: number;
 }
 
 type Group<Mast> = [leader: Mast, ...otherMasts: Mast[]];
+
+export function calculateSiteOffset(origin: Coordinates, site: IndexedSite): SiteOffset {
+  return {
+    site,
+    distanceKm: calculateDistanceKm(origin, site),
+    bearingDeg: calculateBearingDeg(origin, site),
+  };
+}
 
 function areCoLocated(first: SiteOffset, second: SiteOffset, maxAngleDeg: number): boolean {
   return (

@@ -1,9 +1,8 @@
-import { groupCoLocatedMasts, type SiteOffset } from './co-location';
-import { calculateBearingDeg, type Coordinates } from './geodesy';
+import { calculateSiteOffset, groupCoLocatedMasts, type SiteOffset } from './co-location';
+import type { Coordinates } from './geodesy';
 import { TRANSMITTER_TYPES, type TransmitterType } from './site';
-import { findSitesWithinRadius } from './site-distance';
 import type { IndexedSite, SiteIndex } from './site-index';
-import { filterSitesByType } from './site-list';
+import { listSites } from './site-list';
 import type { TvRecommendation } from './tv-recommendation';
 
 /** The furthest that a mast may be from the stem of the label that it shares. */
@@ -46,14 +45,13 @@ function rankSites(
 ): RankedSite[] {
   const selectedTypes = types.length > 0 ? types : TRANSMITTER_TYPES;
   const tvChoices = selectedTypes.includes('DTV') ? tvRecommendations.map(({ site }) => site) : [];
-  return findSitesWithinRadius(filterSitesByType(siteIndex.sites, types), origin, radiusKm)
-    .map(({ site, distanceKm }) => ({
-      site,
-      distanceKm,
-      bearingDeg: calculateBearingDeg(origin, site),
+  const { sites } = listSites(siteIndex, { origin, types, radiusKm });
+  return sites
+    .map((site) => ({
       isBestForTv: site === tvChoices[0],
       tier: getPriorityTier(site, tvChoices),
       powerWatts: sumPowerWatts(site, selectedTypes),
+      ...calculateSiteOffset(origin, site),
     }))
     .sort((first, second) => first.tier - second.tier || second.powerWatts - first.powerWatts);
 }

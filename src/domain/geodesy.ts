@@ -7,11 +7,7 @@ export interface Coordinates {
 }
 
 /** A point on the unit sphere, in Earth-centred axes. */
-export interface UnitVector {
-  x: number;
-  y: number;
-  z: number;
-}
+type UnitVector = [x: number, y: number, z: number];
 
 const EARTH_RADIUS_KM = 6371;
 
@@ -46,11 +42,11 @@ export function calculateBearingDeg(origin: Coordinates, destination: Coordinate
 export function convertToUnitVector({ latitude, longitude }: Coordinates): UnitVector {
   const latitudeRad = latitude * RADIANS_PER_DEGREE;
   const longitudeRad = longitude * RADIANS_PER_DEGREE;
-  return {
-    x: Math.cos(latitudeRad) * Math.cos(longitudeRad),
-    y: Math.cos(latitudeRad) * Math.sin(longitudeRad),
-    z: Math.sin(latitudeRad),
-  };
+  return [
+    Math.cos(latitudeRad) * Math.cos(longitudeRad),
+    Math.cos(latitudeRad) * Math.sin(longitudeRad),
+    Math.sin(latitudeRad),
+  ];
 }
 
 /** The straight line between two `UnitVector`s that are `distanceKm` apart; ∞ past the antipode. */

@@ -1,4 +1,4 @@
-import { convertToUnitVector, type UnitVector } from './geodesy';
+import { convertToUnitVector } from './geodesy';
 import { createSearchKey } from './search-key';
 import {
   TRANSMITTER_TYPES,
@@ -15,21 +15,22 @@ export interface IndexedSite extends Site {
   /** In primary order. */
   types: TransmitterType[];
   hasTemporaryLicence: boolean;
-  /** The `createTypeFilterMask` of every type filter that selects this site. */
-  typeFilterMask: number;
   /** Whether another site has the same `nameKey`. */
   isNameShared: boolean;
   /** The search key of `name`. */
   nameKey: string;
-  unitVector: UnitVector;
 }
 
+/** A row index is a position in `sites`. Queries scan the compact arrays, not the site objects. */
 export interface SiteIndex {
   /** Sorted by name. */
   sites: IndexedSite[];
   siteById: Map<string, IndexedSite>;
-  /** The official sites that carry TV. */
-  tvSites: IndexedSite[];
+  allRowIndexes: readonly number[];
+  /** Three components for each row. */
+  unitVectors: Float64Array;
+  /** For each row, the mask of every type filter that selects it. */
+  typeFilterMasks: Uint8Array;
 }
 
 function groupBySiteId(transmitters: readonly Transmitter[]): Map<string, Transmitter[]> {
@@ -49,8 +50,6 @@ export function createTypeFilterMask(typeFilters: readonly TypeFilter[]): number
 
 function indexSite(site: Site, transmitters: Transmitter[]): IndexedSite {
   const presentTypes = transmitters.map((transmitter) => transmitter.type);
-  const types = TRANSMITTER_TYPES.filter((type) => presentTypes.includes(type));
-  const hasTemporaryLicence = transmitters.some((transmitter) => transmitter.temporary);
   // Naming each field gives every site one object shape; a spread makes later queries slower.
   return {
     id: site.id,
@@ -64,18 +63,20 @@ function indexSite(site: Site, transmitters: Transmitter[]): IndexedSite {
     createdAt: site.createdAt,
     updatedAt: site.updatedAt,
     transmitters,
-    types,
-    hasTemporaryLicence,
-    typeFilterMask: createTypeFilterMask(hasTemporaryLicence ? [...types, 'TEMPORARY'] : types),
+    types: TRANSMITTER_TYPES.filter((type) => presentTypes.includes(type)),
+    hasTemporaryLicence: transmitters.some((transmitter) => transmitter.temporary),
     isNameShared: false,
     nameKey: createSearchKey(site.name),
-    unitVector: convertToUnitVector(site),
   };
 }
 
 function compareByName(first: IndexedSite, second: IndexedSite): number {
   if (first.nameKey !== second.nameKey) return first.nameKey < second.nameKey ? -1 : 1;
   return first.id < second.id ? -1 : 1;
+}
+
+export function getSitesAtRows({ sites }: SiteIndex, rowIndexes: readonly number[]): IndexedSite[] {
+  return rowIndexes.map((rowIndex) => sites[rowIndex] as IndexedSite);
 }
 
 export function buildSiteIndex(
@@ -94,8 +95,10 @@ export function buildSiteIndex(
   return {
     sites: indexedSites,
     siteById: new Map(indexedSites.map((site) => [site.id, site])),
-    tvSites: indexedSites.filter(
-      (site) => site.source === 'official' && site.types.includes('DTV'),
+    allRowIndexes: [...indexedSites.keys()],
+    unitVectors: new Float64Array(indexedSites.flatMap(convertToUnitVector)),
+    typeFilterMasks: Uint8Array.from(indexedSites, ({ types, hasTemporaryLicence }) =>
+      createTypeFilterMask(hasTemporaryLicence ? [...types, 'TEMPORARY'] : types),
     ),
   };
 }

@@ -1,8 +1,13 @@
 import type { Coordinates } from './geodesy';
 import type { TypeFilter } from './site';
-import { sortSitesByDistance } from './site-distance';
-import { createTypeFilterMask, type IndexedSite, type SiteIndex } from './site-index';
-import { searchSites } from './site-search';
+import { sortRowsByDistance } from './site-distance';
+import {
+  createTypeFilterMask,
+  getSitesAtRows,
+  type IndexedSite,
+  type SiteIndex,
+} from './site-index';
+import { searchRows } from './site-search';
 
 export interface SiteListFilters {
   origin: Coordinates | null;
@@ -15,26 +20,33 @@ export interface SiteListFilters {
 
 export interface SiteList {
   /** Nearest first, or in name order without an `origin`. */
-  sites: readonly IndexedSite[];
+  sites: IndexedSite[];
   /** The number of sites that match `query`, but not `types` or `radiusKm`. */
   excludedMatchCount: number;
 }
 
-export function filterSitesByType(
-  sites: readonly IndexedSite[],
+function filterRowsByType(
+  { typeFilterMasks }: SiteIndex,
+  rowIndexes: readonly number[],
   types: readonly TypeFilter[],
-): readonly IndexedSite[] {
-  if (types.length === 0) return sites;
+): readonly number[] {
+  if (types.length === 0) return rowIndexes;
   const selectedMask = createTypeFilterMask(types);
-  return sites.filter((site) => (site.typeFilterMask & selectedMask) !== 0);
+  return rowIndexes.filter(
+    (rowIndex) => ((typeFilterMasks[rowIndex] as number) & selectedMask) !== 0,
+  );
 }
 
-export function listSites(siteIndex: SiteIndex, filters: SiteListFilters): SiteList {
-  const { origin, query, types, radiusKm } = filters;
-  const queryMatches = searchSites(siteIndex, query);
-  const typeMatches = filterSitesByType(queryMatches, types);
-  const sites = origin
-    ? sortSitesByDistance(typeMatches, origin, radiusKm ?? Infinity)
-    : typeMatches;
-  return { sites, excludedMatchCount: queryMatches.length - sites.length };
+/** An omitted filter selects every site. */
+export function listSites(siteIndex: SiteIndex, filters: Partial<SiteListFilters>): SiteList {
+  const { origin, query = '', types = [], radiusKm } = filters;
+  const queryRows = searchRows(siteIndex, query);
+  const typeRows = filterRowsByType(siteIndex, queryRows, types);
+  const listedRows = origin
+    ? sortRowsByDistance(siteIndex, typeRows, origin, radiusKm ?? Infinity)
+    : typeRows;
+  return {
+    sites: getSitesAtRows(siteIndex, listedRows),
+    excludedMatchCount: queryRows.length - listedRows.length,
+  };
 }

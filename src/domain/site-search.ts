@@ -6,7 +6,7 @@ import {
   type SearchFields,
 } from './search-patterns';
 import type { Transmitter, TransmitterType } from './site';
-import type { IndexedSite, SiteIndex } from './site-index';
+import { getSitesAtRows, type IndexedSite, type SiteIndex } from './site-index';
 import { createTextColumn, findMatchingRows, type TextColumn } from './text-column';
 
 export type SearchMatch =
@@ -33,16 +33,19 @@ function getSearchColumns(siteIndex: SiteIndex): SearchColumns {
   return columns;
 }
 
-/** The sites whose name, official name, area, call sign or frequency matches, in name order. */
-export function searchSites(siteIndex: SiteIndex, query: string): IndexedSite[] {
-  if (query.trim() === '') return siteIndex.sites;
+/** The row indexes of the sites that match `query`, ascending. A blank query matches all. */
+export function searchRows(siteIndex: SiteIndex, query: string): readonly number[] {
+  if (query.trim() === '') return siteIndex.allRowIndexes;
   const columns = getSearchColumns(siteIndex);
   const rowIndexes = parseSearchPatterns(query).flatMap(({ field, substring }) =>
     findMatchingRows(columns[field], substring),
   );
-  return [...new Set(rowIndexes)]
-    .sort((first, second) => first - second)
-    .map((rowIndex) => siteIndex.sites[rowIndex] as IndexedSite);
+  return [...new Set(rowIndexes)].sort((first, second) => first - second);
+}
+
+/** The sites whose name, official name, area, call sign or frequency matches, in name order. */
+export function searchSites(siteIndex: SiteIndex, query: string): IndexedSite[] {
+  return getSitesAtRows(siteIndex, searchRows(siteIndex, query));
 }
 
 /** Why `searchSites` returned `site` for `query`. */

@@ -1,8 +1,13 @@
-import { CO_LOCATION_RADIUS_KM, groupCoLocatedMasts, type SiteOffset } from './co-location';
-import { calculateBearingDeg, type Coordinates } from './geodesy';
+import {
+  calculateSiteOffset,
+  CO_LOCATION_RADIUS_KM,
+  groupCoLocatedMasts,
+  type SiteOffset,
+} from './co-location';
+import type { Coordinates } from './geodesy';
 import type { Transmitter } from './site';
-import { findSitesWithinRadius, sortSitesByDistance } from './site-distance';
 import type { IndexedSite, SiteIndex } from './site-index';
+import { listSites } from './site-list';
 import { calculateSignalScoreDb, getSignalGrade, type SignalGrade } from './tv-signal';
 
 const CO_LOCATION_ANGLE_DEG = 15;
@@ -52,16 +57,27 @@ function getBroadcastTransmitters(site: IndexedSite): Transmitter[] {
   );
 }
 
+function isBroadcastSite(site: IndexedSite): boolean {
+  return site.source === 'official' && getBroadcastTransmitters(site).length > 0;
+}
+
+function findBroadcastSites(
+  siteIndex: SiteIndex,
+  origin: Coordinates,
+  radiusKm: number,
+): IndexedSite[] {
+  return listSites(siteIndex, { origin, radiusKm, types: ['DTV'] }).sites.filter(isBroadcastSite);
+}
+
 /** Strongest first. */
 function findCandidates(siteIndex: SiteIndex, origin: Coordinates): TvCandidate[] {
-  return findSitesWithinRadius(siteIndex.tvSites, origin, MAX_RANGE_KM)
-    .map(({ site, distanceKm }) => {
+  return findBroadcastSites(siteIndex, origin, MAX_RANGE_KM)
+    .map((site) => {
+      const { distanceKm, bearingDeg } = calculateSiteOffset(origin, site);
       const transmitters = getBroadcastTransmitters(site);
       const signalScoreDb = calculateSignalScoreDb(transmitters, distanceKm);
-      const bearingDeg = calculateBearingDeg(origin, site);
       return { site, distanceKm, bearingDeg, signalScoreDb, transmitters };
     })
-    .filter((candidate) => candidate.transmitters.length > 0)
     .sort((first, second) => second.signalScoreDb - first.signalScoreDb);
 }
 
@@ -102,7 +118,7 @@ export function assessTvReception(
   origin: Coordinates | null,
 ): TvReception | null {
   if (!site.types.includes('DTV')) return null;
-  if (site.source === 'custom' || getBroadcastTransmitters(site).length === 0) {
+  if (!isBroadcastSite(site)) {
     const transmitters = site.transmitters.filter(({ type }) => type === 'DTV');
     return { masts: [site], transmitters, signalGrade: null };
   }
@@ -112,9 +128,7 @@ export function assessTvReception(
   if (group) return group;
 
   // Beyond `MAX_RANGE_KM`, or without an origin, distance alone decides co-location.
-  const masts = sortSitesByDistance(siteIndex.tvSites, site, CO_LOCATION_RADIUS_KM).filter(
-    (mast) => getBroadcastTransmitters(mast).length > 0,
-  );
+  const masts = findBroadcastSites(siteIndex, site, CO_LOCATION_RADIUS_KM);
   const transmitters = masts.flatMap(getBroadcastTransmitters);
   return { masts, transmitters, signalGrade: origin ? 'Unlikely' : null };
 }

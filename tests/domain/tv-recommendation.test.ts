@@ -1,7 +1,7 @@
 import { LOCALITIES } from '../../dev/localities';
 import { createAntennaSetup } from '../../src/domain/antenna-setup';
-import { findSitesWithinRadius } from '../../src/domain/site-distance';
 import { buildSiteIndex } from '../../src/domain/site-index';
+import { listSites } from '../../src/domain/site-list';
 import { findNetworkGaps, listNetworks } from '../../src/domain/tv-networks';
 import {
   assessTvReception,
@@ -12,6 +12,10 @@ import { CUSTOM_SITE, CUSTOM_TRANSMITTERS } from '../data/sample-records';
 import modelledReception from '../fixtures/modelled-reception.json';
 import servingSites from '../fixtures/serving-sites.json';
 import { bundledSiteIndex } from '../support/site-indexes';
+
+function listTvSites(origin) {
+  return listSites(bundledSiteIndex, { origin, types: ['DTV'] }).sites;
+}
 
 function recommendAt(origin) {
   return recommendTvSites(bundledSiteIndex, origin);
@@ -35,8 +39,8 @@ function summariseChoices(origin) {
 
 describe('localities', () => {
   test('Berwick gets Mount Dandenong, although Selby is the nearest TV site', () => {
-    const [nearest] = findSitesWithinRadius(bundledSiteIndex.tvSites, LOCALITIES.Berwick, 50);
-    expect(nearest.site.name).toBe('Selby');
+    const [nearest] = listTvSites(LOCALITIES.Berwick);
+    expect(nearest.name).toBe('Selby');
     expect(summariseChoices(LOCALITIES.Berwick)[0]).toMatchObject({
       name: 'Mount Dandenong',
       distanceKm: 21.7,
@@ -159,7 +163,7 @@ describe('reference cases', () => {
 });
 
 describe('sites without a grade', () => {
-  const linkSite = bundledSiteIndex.tvSites.find((site) => site.transmitters.every(isInBandLink));
+  const linkSite = listTvSites().find((site) => site.transmitters.every(isInBandLink));
   const customTvTransmitter = {
     ...CUSTOM_TRANSMITTERS[0],
     type: 'DTV',
@@ -188,9 +192,7 @@ describe('sites without a grade', () => {
 });
 
 describe('assessTvReception', () => {
-  const wellingtonMasts = bundledSiteIndex.tvSites.filter(
-    ({ name }) => name === 'Mount Wellington',
-  );
+  const wellingtonMasts = listTvSites().filter(({ name }) => name === 'Mount Wellington');
 
   test.each([
     ['in range', LOCALITIES.Hobart],

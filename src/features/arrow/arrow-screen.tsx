@@ -30,7 +30,7 @@ function useArrowTarget(): ArrowTarget | null {
 
   function findNearestSite(): IndexedSite | undefined {
     if (origin === null) return undefined;
-    return listSites(siteIndex, { origin, query: '', types, radiusKm: null }).sites[0];
+    return listSites(siteIndex, { origin, types }).sites[0];
   }
 
   const site = params.siteId ? siteIndex.siteById.get(params.siteId) : findNearestSite();

@@ -39,7 +39,7 @@ export function listPickerItems({
   origin,
   query,
 }: PickerInput): PickerItem[] {
-  const { sites } = listSites(siteIndex, { origin, query, types: [], radiusKm: null });
+  const { sites } = listSites(siteIndex, { origin, query });
   const siteOptions = sites.map((site) => ({ site }));
   if (query !== '') return createSection('Matches', siteOptions);
 

@@ -7,10 +7,11 @@ import { useMemo, type ReactNode } from 'react';
 import type { SiteListing } from './site-list-sheet';
 import type { SiteGroup } from '../../domain/explore-groups';
 import { formatCount } from '../../domain/format';
+import { calculateDistanceKm } from '../../domain/geodesy';
 import { assessBearingQuality, type Position } from '../../domain/location';
 import { EXPLORE_RADII_KM } from '../../domain/preferences';
-import { findSitesWithinRadius, type SiteDistance } from '../../domain/site-distance';
-import { filterSitesByType } from '../../domain/site-list';
+import type { IndexedSite } from '../../domain/site-index';
+import { listSites } from '../../domain/site-list';
 import { CalibrationNotice } from '../heading/calibration-notice';
 import { useCompassStatus } from '../heading/heading-provider';
 import { usePreference } from '../preferences/preferences-provider';
@@ -70,15 +71,16 @@ export function NoCompassNotice({ groups, onList }: NoCompassNoticeProps): React
 }
 
 export function NothingInRangeNotice({ position }: { position: Position }): ReactNode {
-  const { sites } = useSiteIndex();
+  const siteIndex = useSiteIndex();
   const [types, setTypes] = usePreference('exploreTypes');
   const [radiusKm, setRadiusKm] = usePreference('exploreRadiusKm');
   const [nearest] = useMemo(
-    () => findSitesWithinRadius(filterSitesByType(sites, types), position, Infinity),
-    [sites, types, position],
+    () => listSites(siteIndex, { origin: position, types }).sites,
+    [siteIndex, types, position],
   );
 
-  function createAction({ site, distanceKm }: SiteDistance): Action {
+  function createAction(site: IndexedSite): Action {
+    const distanceKm = calculateDistanceKm(position, site);
     const widerRadiusKm = EXPLORE_RADII_KM.find(
       (candidateKm) => candidateKm > radiusKm && candidateKm >= distanceKm,
     );
@@ -99,7 +101,7 @@ export function NothingInRangeNotice({ position }: { position: Position }): Reac
       title={`No sites within ${radiusKm} km`}
       message={
         nearest
-          ? `${subject} is ${nearest.site.name}, ${describeOffset(position, nearest.site)}.`
+          ? `${subject} is ${nearest.name}, ${describeOffset(position, nearest)}.`
           : 'The current data lists none of the types you chose.'
       }
       action={

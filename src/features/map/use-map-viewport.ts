@@ -4,7 +4,7 @@ import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { areCamerasClose, type MapCamera } from '../../domain/map-camera';
 import { projectCoordinates } from '../../domain/map-projection';
 import { AUSTRALIA_REGION, fitCameraToRegion, type MapViewport } from '../../domain/map-viewport';
-import { findSitesWithinRadius } from '../../domain/site-distance';
+import { listSites } from '../../domain/site-list';
 import type { MapRendererHandle } from '../dependencies/map-renderer-props';
 import { usePosition } from '../location/location-provider';
 import { useSiteIndex } from '../sites/sites-provider';
@@ -23,12 +23,13 @@ interface MapViewportState {
 
 function useLocalCamera(): MapCamera | null {
   const position = usePosition();
-  const { sites } = useSiteIndex();
+  const siteIndex = useSiteIndex();
   return useMemo(() => {
-    if (!position || findSitesWithinRadius(sites, position, MAX_SITE_DISTANCE_KM).length === 0)
-      return null;
+    if (position === null) return null;
+    const { sites } = listSites(siteIndex, { origin: position, radiusKm: MAX_SITE_DISTANCE_KM });
+    if (sites.length === 0) return null;
     return { ...projectCoordinates(position), zoom: REGIONAL_ZOOM };
-  }, [position, sites]);
+  }, [position, siteIndex]);
 }
 
 /** Starts on the user, or on the whole country until there is a position. */

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
 import { CO_LOCATION_RADIUS_KM } from '../../domain/co-location';
-import { sortSitesByDistance } from '../../domain/site-distance';
 import type { IndexedSite } from '../../domain/site-index';
+import { listSites } from '../../domain/site-list';
 import { usePosition } from '../location/location-provider';
 import { openSiteDetail } from '../sites/site-routes';
 import { SiteRow } from '../sites/site-row';
@@ -14,12 +14,10 @@ import { Section } from '../ui/section';
 const COLLAPSED_ROW_COUNT = 5;
 
 export function NeighbouringMasts({ site }: { site: IndexedSite }): ReactNode {
-  const { sites } = useSiteIndex();
+  const { sites } = listSites(useSiteIndex(), { origin: site, radiusKm: CO_LOCATION_RADIUS_KM });
   const position = usePosition();
   const [isExpanded, setIsExpanded] = useState(false);
-  const masts = sortSitesByDistance(sites, site, CO_LOCATION_RADIUS_KM).filter(
-    (mast) => mast !== site,
-  );
+  const masts = sites.filter((mast) => mast !== site);
   if (masts.length === 0) return null;
   const visibleMasts = isExpanded ? masts : masts.slice(0, COLLAPSED_ROW_COUNT);
   return (
