@@ -13,7 +13,7 @@ type ParsedSite = UnnamedSite & OfficialNameParts;
 const MINIMUM_OFFSET_KM = 10;
 /** A longer reference point is a landmark joined to a district: "MOUNT MARSH MULGA DOWNS". */
 const MAXIMUM_TOWN_WORD_COUNT = 2;
-/** Masts of one locality within this distance stand on the same summit. */
+/** Masts within this distance stand on the same summit. */
 const SUMMIT_RADIUS_KM = 0.3;
 /** Captures the mine, without its base station or pit, from a site's only area served. */
 const MINE_AREA = /^(?:RBS\d+ )?([^,]+?) Min(?:e|esite|ing)\b[^,]*$/i;
@@ -34,13 +34,20 @@ function findMineName(site: ParsedSite): string | null {
 }
 
 /** Often only one of a summit's masts has the mountain in its address. */
-function findSummitName(site: ParsedSite, mountainSites: readonly ParsedSite[]): string | null {
-  const neighbour = mountainSites.find(
-    (candidate) =>
-      candidate.locality === site.locality &&
-      calculateDistanceKm(site, candidate) <= SUMMIT_RADIUS_KM,
+function findSummitName(site: ParsedSite, neighbours: readonly ParsedSite[]): string | null {
+  const neighbour = neighbours.find(
+    ({ mountain, locality }) => mountain !== null && locality === site.locality,
   );
   return site.mountain ?? neighbour?.mountain ?? null;
+}
+
+/** "Knights Hill WOLLONGONG" is on Knights Hill, because the next mast is at KNIGHTS HILL. */
+function findLandmarkName(site: ParsedSite, neighbours: readonly ParsedSite[]): string | null {
+  const neighbour = neighbours.find(
+    ({ locality }) =>
+      locality !== null && locality !== site.locality && site.address.startsWith(`${locality} `),
+  );
+  return neighbour?.locality ?? null;
 }
 
 function getLocalityName({ locality, licenceArea, officialName }: ParsedSite): string {
@@ -55,10 +62,14 @@ function parseSite(site: UnnamedSite): ParsedSite {
   return { ...site, ...parseOfficialName(site.officialName) };
 }
 
-function createShortName(site: ParsedSite, mountainSites: readonly ParsedSite[]): string {
+function createShortName(site: ParsedSite, allSites: readonly ParsedSite[]): string {
+  const neighbours = allSites.filter(
+    (candidate) => calculateDistanceKm(site, candidate) <= SUMMIT_RADIUS_KM,
+  );
   return (
     findMineName(site) ??
-    findSummitName(site, mountainSites) ??
+    findSummitName(site, neighbours) ??
+    findLandmarkName(site, neighbours) ??
     findOffsetName(site) ??
     getLocalityName(site)
   );
@@ -68,6 +79,6 @@ function createShortName(site: ParsedSite, mountainSites: readonly ParsedSite[])
 export function addShortNames<Value extends UnnamedSite>(
   sites: readonly Value[],
 ): (Value & { name: string })[] {
-  const mountainSites = sites.map(parseSite).filter(({ mountain }) => mountain !== null);
-  return sites.map((site) => ({ ...site, name: createShortName(parseSite(site), mountainSites) }));
+  const parsedSites = sites.map(parseSite);
+  return sites.map((site) => ({ ...site, name: createShortName(parseSite(site), parsedSites) }));
 }

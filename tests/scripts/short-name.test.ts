@@ -20,6 +20,13 @@ test.each([
   ['Tower 30 km N of Lismore MOUNT NARDI', 'Mount Nardi'],
   ['Tower Mount Sugarloaf 3A Mount Sugarloaf Rd WEST WALLSEND', 'Mount Sugarloaf'],
   ['Tower Mount Cenn Cruaich Access Road MOUNT CENN CRUAICH', 'Mount Cenn Cruaich'],
+  ['BAI Site Mount Bingar Rd YENDA', 'Mount Bingar'],
+  ['Telstra Tower Little Duval Mtn Exmouth Rd DUMARESQ', 'Little Duval Mountain'],
+  ['Tower Baldy Peak Cumber Melon Range via KANDOS', 'Baldy Peak'],
+  ['Commercial Site Moresby Range off Chapman Valley Rd WAGGRAKINE', 'Moresby Range'],
+  ['Tower Rifle Range Road DUBBO', 'Dubbo'],
+  ['Council Site Southern Peak of Colliers Hill MUDGEE', 'Mudgee'],
+  ['Broadcast Site 195 Mount Bride Rd THREE BRIDGES', 'Three Bridges'],
   ['Tower Old Mount Barker Road ECHUNGA', 'Echunga'],
   ['Tower Mount Alexander Golf Course CASTLEMAINE', 'Castlemaine'],
   ['Tower 33 km NE of Mount Stuart HAMERSLEY RANGE', 'Hamersley Range'],
@@ -45,4 +52,13 @@ test('a summit names the adjacent masts only', () => {
     createSite('Tower Main Street CRAFERS', { latitude: -35.02 }),
   ]);
   expect(sites.map(({ name }) => name)).toEqual(['Mount Lofty', 'Mount Lofty', 'Crafers']);
+});
+
+test("an address that starts with an adjacent mast's locality takes that name", () => {
+  const sites = addShortNames([
+    createSite('WIN television mast KNIGHTS HILL'),
+    createSite('WIN Tower Knights Hill WOLLONGONG', { latitude: -35.001 }),
+    createSite('WIN Tower Knights Hill WOLLONGONG', { latitude: -35.02 }),
+  ]);
+  expect(sites.map(({ name }) => name)).toEqual(['Knights Hill', 'Knights Hill', 'Wollongong']);
 });
