@@ -14,6 +14,8 @@ export interface TableRow {
 
 /** A title may happen to equal one header, so a header row must contain several. */
 const MINIMUM_HEADER_COUNT = 3;
+/** "#N/A", "#REF!", "#DIV/0!", "#NAME?" and the like, which a text column would accept. */
+const SPREADSHEET_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/;
 
 function findColumnIndexes(cells: readonly string[], column: Column): number[] {
   const keys = column.map(createLabelKey);
@@ -37,7 +39,7 @@ function getColumnIndex(location: string, header: readonly string[], column: Col
 function createTableRow(location: string, getCell: (column: Column) => string): TableRow {
   function readRequired<Value>(column: Column, format: CellFormat<Value>): Value {
     const text = getCell(column);
-    const value = text === '' ? undefined : format.parse(text);
+    const value = text === '' || SPREADSHEET_ERROR.test(text) ? undefined : format.parse(text);
     if (value === undefined) {
       throw new Error(
         `${location}, column "${column[0]}": value is "${text}", expected ${format.description}`,

@@ -114,6 +114,7 @@ test.each([
   ['FM', 'Site Name', ''],
   ['FM', 'Maximum ERP (W)', '1,5'],
   ['FM', 'Status', 'Unknown'],
+  ['FM', 'Area Served', '#N/A'],
   [TEMPORARY, 'Expiry Date', '03/04/2027'],
   [TEMPORARY, 'Expiry Date', '2027-02-30'],
 ])('locates the error when sheet %s has the %s "%s"', async (sheet, column, value) => {
