@@ -6,6 +6,8 @@ const GROUPED_NUMBER = /^[1-9]\d{0,2}([, ])\d{3}(\1\d{3})*(\.\d+)?$/;
 const DECIMAL_NUMBER = /^(\d+\.?|\d*[.,]\d+)$/;
 const FREQUENCY = /^(AM|FM)? ?(.*?) ?(KHZ|MHZ)? ?(AM|FM)?$/;
 const POWER = /^(.*?) ?(?:(K|KILO)?W(?:ATTS?)?)?$/;
+/** "10,00" and "1,5000" may be mistyped thousands. "1,5" and "0,25" can only be decimals. */
+const AMBIGUOUS_COMMA = /^[1-9]\d*,\d{2,}$/;
 
 /** The possible values of `text`, the Australian reading first: "1,500" is 1500, then 1.500. */
 function listReadings(text: string): string[] {
@@ -53,6 +55,10 @@ export function readPowerWatts(text: string): InputResult<number | null> {
   if (powerText.startsWith('-')) return { error: 'Power must be 0 or more.' };
 
   const [, numberText = '', kiloPrefix] = POWER.exec(powerText) ?? [];
+  if (AMBIGUOUS_COMMA.test(numberText) && !GROUPED_NUMBER.test(numberText)) {
+    const readings = `${numberText.replace(',', '')} or ${numberText.replace(',', '.')}`;
+    return { error: `That comma could mean thousands or decimals. Write ${readings}.` };
+  }
   const [reading] = listReadings(numberText);
   if (reading === undefined) return { error: 'Write the power in W or kW, like 500 or 1.5 kW.' };
   const value = scaleDecimal(reading, kiloPrefix ? 3 : 0);
