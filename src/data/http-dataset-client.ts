@@ -9,6 +9,8 @@ import {
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 const MAX_BODY_BYTES = 50_000_000;
+/** A body can arrive in hundreds of chunks, and each progress report renders within the timeout. */
+const PROGRESS_STEP_BYTES = 100_000;
 
 const httpsUrlSchema = z.url({ protocol: /^https$/ });
 const versionedDocumentSchema = z.object({ schemaVersion: z.number() });
@@ -33,13 +35,18 @@ async function readBodyText(response: Response, onProgress: ProgressListener): P
   const reader = response.body.getReader();
   const decoder = new TextDecoder();
   let receivedBytes = 0;
+  let nextReportBytes = 1;
   let text = '';
   for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
     receivedBytes += chunk.value.byteLength;
     assertBodySize(receivedBytes);
     text += decoder.decode(chunk.value, { stream: true });
-    onProgress({ receivedBytes, totalBytes });
+    if (receivedBytes >= nextReportBytes) {
+      nextReportBytes = receivedBytes + PROGRESS_STEP_BYTES;
+      onProgress({ receivedBytes, totalBytes });
+    }
   }
+  onProgress({ receivedBytes, totalBytes });
   return text + decoder.decode();
 }
 

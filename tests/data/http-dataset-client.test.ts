@@ -200,6 +200,19 @@ test.each([
   },
 );
 
+test('reports the first chunk, each further 100 kB and the end of the body', async () => {
+  const chunks = Array.from({ length: 25 }, () => new Uint8Array(10_000));
+  const client = await startServer(sendBody(VALID_BODY));
+  jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response(ReadableStream.from(chunks)));
+  const onProgress = jest.fn();
+
+  await expect(client.downloadDataset(onProgress)).rejects.toThrow('not JSON');
+
+  expect(onProgress.mock.calls.map(([{ receivedBytes }]) => receivedBytes)).toEqual([
+    10_000, 110_000, 210_000, 250_000,
+  ]);
+});
+
 test('decodes a character that is split between chunks', async () => {
   const dataset = { ...NEWER_DATASET, sites: [{ ...FIRST_SITE, name: '📡' }, ...OTHER_SITES] };
   const body = Buffer.from(JSON.stringify(dataset));
