@@ -8,7 +8,6 @@ import { useRemoveFavourite } from './use-remove-favourite';
 import type { Favourite } from '../../domain/site';
 import type { IndexedSite } from '../../domain/site-index';
 import { usePosition } from '../location/location-provider';
-import { showFavouriteError } from '../sites/favourite-button';
 import { openArrow } from '../sites/site-routes';
 import { SiteRow } from '../sites/site-row';
 import { Icon } from '../ui/icon';
@@ -37,9 +36,10 @@ function RemovalBackground(): ReactNode {
 interface FavouriteRowProps {
   favourite: Favourite;
   site: IndexedSite;
+  onPressStar: () => void;
 }
 
-export function FavouriteRow({ favourite, site }: FavouriteRowProps): ReactNode {
+export function FavouriteRow({ favourite, site, onPressStar }: FavouriteRowProps): ReactNode {
   const { colors } = useTheme();
   const position = usePosition();
   const removeFavourite = useRemoveFavourite();
@@ -48,12 +48,8 @@ export function FavouriteRow({ favourite, site }: FavouriteRowProps): ReactNode 
   const [isSwiping, setIsSwiping] = useState(false);
 
   async function removeRow(): Promise<void> {
-    try {
-      await removeFavourite(favourite, site.name);
-    } catch {
-      swipeableRef.current?.close();
-      showFavouriteError();
-    }
+    const isRemoved = await removeFavourite(favourite, site.name);
+    if (!isRemoved) swipeableRef.current?.close();
   }
 
   return (
@@ -87,7 +83,7 @@ export function FavouriteRow({ favourite, site }: FavouriteRowProps): ReactNode 
             isFilled
             label={`Remove ${site.name} from favourites`}
             onPress={() => {
-              if (!isSwiping) void removeRow();
+              if (!isSwiping) onPressStar();
             }}
           />
         }

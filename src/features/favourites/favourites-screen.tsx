@@ -2,8 +2,10 @@ import { router, useScrollToTop } from 'expo-router';
 import Star from 'lucide-react-native/icons/star';
 import { useRef, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useThrottledCallback } from 'use-debounce';
 
 import { FavouriteRow } from './favourite-row';
+import { useRemoveFavourite } from './use-remove-favourite';
 import { LocationNotice } from '../location/location-notice';
 import { useSiteIndex, useSitesStore } from '../sites/sites-provider';
 import { CardSegment } from '../ui/card';
@@ -12,6 +14,9 @@ import { TabHeader } from '../ui/headers';
 import { Screen } from '../ui/screen';
 import { Text } from '../ui/text';
 import { SCREEN_PADDING } from '../ui/theme';
+
+/** The next row's star moves under the finger, where a double tap would remove it too. */
+const STAR_THROTTLE_MS = 400;
 
 function ListHeader(): ReactNode {
   return (
@@ -38,6 +43,9 @@ function NoFavourites(): ReactNode {
 export function FavouritesScreen(): ReactNode {
   const { siteById } = useSiteIndex();
   const favourites = useSitesStore((state) => state.favourites);
+  const removeFavourite = useThrottledCallback(useRemoveFavourite(), STAR_THROTTLE_MS, {
+    trailing: false,
+  });
   const listRef = useRef<FlatList>(null);
   useScrollToTop(listRef);
 
@@ -59,7 +67,10 @@ export function FavouritesScreen(): ReactNode {
         ListEmptyComponent={NoFavourites}
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
-            <FavouriteRow {...item} />
+            <FavouriteRow
+              {...item}
+              onPressStar={() => removeFavourite(item.favourite, item.site.name)}
+            />
           </CardSegment>
         )}
       />

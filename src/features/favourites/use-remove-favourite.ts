@@ -3,12 +3,19 @@ import { showFavouriteError } from '../sites/favourite-button';
 import { useSitesStore } from '../sites/sites-provider';
 import { showToast } from '../ui/toast';
 
-/** Returns a function that removes a favourite and offers Undo. It rejects on a failed write. */
-export function useRemoveFavourite(): (favourite: Favourite, siteName: string) => Promise<void> {
+/** Offers Undo and resolves to true, or reports a failed write and resolves to false. */
+type RemoveFavourite = (favourite: Favourite, siteName: string) => Promise<boolean>;
+
+export function useRemoveFavourite(): RemoveFavourite {
   const removeFavourite = useSitesStore((state) => state.removeFavourite);
   const restoreFavourite = useSitesStore((state) => state.restoreFavourite);
   return async (favourite, siteName) => {
-    await removeFavourite(favourite.siteId);
+    try {
+      await removeFavourite(favourite.siteId);
+    } catch {
+      showFavouriteError();
+      return false;
+    }
     showToast({
       tone: 'success',
       message: `Removed ${siteName} from favourites`,
@@ -17,5 +24,6 @@ export function useRemoveFavourite(): (favourite: Favourite, siteName: string) =
         onPress: () => restoreFavourite(favourite).catch(showFavouriteError),
       },
     });
+    return true;
   };
 }

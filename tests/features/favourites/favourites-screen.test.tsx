@@ -79,6 +79,14 @@ describe('removal', () => {
     expect(getRowNames()).toEqual([FIRST_SITE.name, LAST_SITE.name]);
   });
 
+  test('ignores the second tap of a double tap, which lands on the next star', async () => {
+    await renderFavourites();
+    fireEvent.press(screen.getByLabelText(`Remove ${FIRST_SITE.name} from favourites`));
+    await advanceTime(150);
+    await pressStar(CUSTOM_SITE);
+    expect(getRowNames()).toEqual(['Hill test', LAST_SITE.name]);
+  });
+
   test('is an accessibility action of the row', async () => {
     await renderFavourites();
     const row = screen.getByRole('button', { name: /^Hill test,/ });
