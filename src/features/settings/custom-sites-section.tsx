@@ -1,5 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
+import { useDebounce } from 'use-debounce';
 
 import { formatCount } from '../../domain/format';
 import { useSiteIndex, useSitesStore } from '../sites/sites-provider';
@@ -10,20 +11,25 @@ import { Section } from '../ui/section';
 import { showToast } from '../ui/toast';
 import { ValueRow } from '../ui/value-row';
 
+/** The sheet can open with its Delete button under the second tap of a double tap. */
+const CONFIRMATION_DELAY_MS = 400;
+
 export function CustomSitesSection(): ReactNode {
   const { sites } = useSiteIndex();
   const deleteAllCustomSites = useSitesStore((state) => state.deleteAllCustomSites);
   const [isConfirming, setIsConfirming] = useState(false);
+  const [canConfirm] = useDebounce(isConfirming, CONFIRMATION_DELAY_MS);
   const siteCount = sites.filter((site) => site.source === 'custom').length;
   const countText = formatCount(siteCount, 'custom site');
 
   async function deleteSites(): Promise<void> {
+    if (!canConfirm) return;
     setIsConfirming(false);
     try {
       await deleteAllCustomSites();
       showToast({ tone: 'success', message: `Deleted ${countText}` });
     } catch {
-      showToast({ tone: 'error', message: "Couldn't delete your custom sites. Please try again." });
+      showToast({ tone: 'error', message: 'Couldn’t delete your custom sites. Try again.' });
     }
   }
 
@@ -45,7 +51,7 @@ export function CustomSitesSection(): ReactNode {
       {isConfirming && (
         <ConfirmSheet
           title="Delete all custom sites?"
-          message="This removes every site you added, including any in your favourites. Official sites stay. You can't undo it."
+          message="This removes every site you added, including any in your favourites. Official sites stay. You can’t undo it."
           confirmLabel={`Delete ${countText}`}
           cancelLabel="Cancel"
           onConfirm={deleteSites}

@@ -1,6 +1,7 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { CUSTOM_SITE, RETAINED_SITE } from '../../data/sample-records';
+import { advanceTime } from '../../support/app-lifecycle';
 import { pressControl } from '../../support/render-app';
 import { rejectWrites, renderWithSavedSites } from '../../support/saved-sites';
 import { getRowLabels } from '../../support/screen-queries';
@@ -28,6 +29,14 @@ test('cancelling the confirmation keeps the sites', async () => {
   expect(screen.getByLabelText('Added by you: 2 sites')).toBeVisible();
 });
 
+test('the second tap of a double tap does not confirm', async () => {
+  await renderWithSavedSites(WITH_TWO_CUSTOM_SITES);
+  fireEvent.press(screen.getByRole('button', { name: 'Delete all custom sites' }));
+  await advanceTime(150);
+  await pressControl('Delete 2 custom sites');
+  expect(screen.getByLabelText('Added by you: 2 sites')).toBeOnTheScreen();
+});
+
 test('a confirmed deletion survives a restart', async () => {
   const { restartApp } = await renderWithSavedSites(WITH_TWO_CUSTOM_SITES);
   await deleteAllCustomSites();
@@ -46,6 +55,6 @@ test('a failed write is reported and keeps the sites', async () => {
   const { database } = await renderWithSavedSites(WITH_TWO_CUSTOM_SITES);
   await rejectWrites(database);
   await deleteAllCustomSites();
-  expect(screen.getByTestId('toast')).toHaveTextContent(/Couldn't delete your custom sites/);
+  expect(screen.getByTestId('toast')).toHaveTextContent(/Couldn’t delete your custom sites/);
   expect(screen.getByLabelText('Added by you: 2 sites')).toBeVisible();
 });
