@@ -66,11 +66,11 @@ export const scenes: Scene[] = [
   createScene('transmitters', 'Transmitter 2', ADD_TRANSMITTER),
   createScene('remove', 'Keep it', [...ADD_TRANSMITTER, pressControl('Remove transmitter 1')]),
   createScene('locating', 'Waiting for GPS…', USE_LOCATION, { position: null }),
-  createScene('location-timeout', "GPS hasn't found you", USE_LOCATION, { position: null }),
+  createScene('location-timeout', 'GPS hasn’t found you', USE_LOCATION, { position: null }),
   createScene('location-off', 'Location is off', USE_LOCATION, { locationPermission: 'blocked' }),
   createScene('approximate', 'only approximate', USE_LOCATION, { positionAccuracyM: 2000 }),
   createScene('discard', 'Discard your changes?', [...FILL_SITE, pressControl('Cancel')]),
-  createScene('save-failed', "Couldn't save", [...FILL_SITE, disconnectDatabase, SAVE]),
+  createScene('save-failed', 'Couldn’t save', [...FILL_SITE, disconnectDatabase, SAVE]),
   createScene('saved', 'Saved Hill test', [...FILL_SITE, SAVE]),
   createScene('site-detail', 'Point to site', VIEW_SITE),
   createScene('edit', 'Edit site', [...VIEW_SITE, pressControl('Edit')]),
@@ -78,6 +78,6 @@ export const scenes: Scene[] = [
   {
     name: 'site-editor-official',
     route: '/site-editor?siteId=acma-23139',
-    expectedText: "can't be edited",
+    expectedText: 'can’t be edited',
   },
 ];

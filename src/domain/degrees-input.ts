@@ -59,7 +59,7 @@ export function readDegrees(normalisedText: string, axis: Axis): InputResult<num
   if (magnitude.error !== undefined) return magnitude;
   if ((sign === '-' && hemisphere === positive) || (sign === '+' && hemisphere === negative)) {
     const signName = sign === '-' ? 'minus' : 'plus';
-    return { error: `The ${axis}'s ${signName} sign and ${hemisphere} disagree. Remove one.` };
+    return { error: `The ${axis}’s ${signName} sign and ${hemisphere} disagree. Remove one.` };
   }
   const isNegative = magnitude.value > 0 && (sign === '-' || hemisphere === negative);
   return { value: isNegative ? -magnitude.value : magnitude.value };

@@ -24,7 +24,7 @@ export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
   return (
     <ConfirmSheet
       title="Discard your changes?"
-      message="What you've entered here hasn't been saved."
+      message="What you’ve entered here hasn’t been saved."
       confirmLabel="Discard changes"
       cancelLabel="Keep editing"
       onConfirm={() => discardChanges(blockedAction)}

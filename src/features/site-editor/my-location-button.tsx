@@ -31,7 +31,7 @@ function NoPositionWarning(): ReactNode {
       action={{ label: 'Turn on location', onPress: recoverLocation }}
     />
   ) : (
-    <FormWarning message="GPS hasn't found you yet. Step into the open and try again, or type the coordinates." />
+    <FormWarning message="GPS hasn’t found you yet. Step into the open and try again, or type the coordinates." />
   );
 }
 

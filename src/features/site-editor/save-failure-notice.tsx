@@ -6,7 +6,7 @@ import { Icon } from '../ui/icon';
 import { Notice } from '../ui/notice';
 import { SCREEN_PADDING } from '../ui/theme';
 
-const TITLE = "Couldn't save this site";
+const TITLE = 'Couldn’t save this site';
 
 export function SaveFailureNotice(): ReactNode {
   // iOS has no live regions.
@@ -18,7 +18,7 @@ export function SaveFailureNotice(): ReactNode {
       <Notice
         graphic={<Icon icon={CircleAlert} size={28} color="error" />}
         title={TITLE}
-        message="Check your phone's free space and try again."
+        message="Check your phone’s free space and try again."
       />
     </View>
   );

@@ -23,7 +23,7 @@ export function SiteEditorScreen(): ReactNode {
     return (
       <MessageScreen
         icon={Lock}
-        title="This site can't be edited"
+        title="This site can’t be edited"
         message={`${site.name} comes from the official licence data. You can only edit sites that you added.`}
         action={{ label: 'Go back', onPress: () => router.back() }}
       />

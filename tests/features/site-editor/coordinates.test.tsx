@@ -116,7 +116,7 @@ describe('Use my location', () => {
   test('with no fix, it times out with a message', async () => {
     await requestLocation({ position: null });
     await advanceTime(15_000);
-    expect(screen.getByText(/^GPS hasn't found you/)).toBeVisible();
+    expect(screen.getByText(/^GPS hasn’t found you/)).toBeVisible();
   });
 
   test('a site can be saved during the wait', async () => {

@@ -63,7 +63,7 @@ describe('a failed write', () => {
 
   test('is reported, and never shown as saved', async () => {
     const database = await failSave();
-    expect(screen.getByText("Couldn't save this site")).toBeVisible();
+    expect(screen.getByText('Couldn’t save this site')).toBeVisible();
     expect(screen.queryByText('Saved Hill test')).toBeNull();
     expect(await readCustomSites(database)).toEqual([]);
   });

@@ -45,7 +45,7 @@ describe('editing', () => {
   });
 
   test.each([
-    ['an official', RETAINED_SITE.id, "This site can't be edited"],
+    ['an official', RETAINED_SITE.id, 'This site can’t be edited'],
     ['an unknown', 'custom-0', 'No longer listed'],
   ])('%s siteId shows a message and no form', async (_, siteId, expectedTitle) => {
     await renderEditor({ query: `?siteId=${siteId}` });
