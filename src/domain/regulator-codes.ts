@@ -36,6 +36,8 @@ const AREA_REPLACEMENTS: readonly (readonly [pattern: RegExp, replacement: strin
   [/\/E(?= [A-Z])/g, '/East'],
 ];
 
+const ANY_AREA_CODE = new RegExp(AREA_REPLACEMENTS.map(([pattern]) => pattern.source).join('|'));
+
 /** RA (radio) or TV, and a serial number that distinguishes areas of the same name. */
 const LICENCE_AREA_PATTERN = /^(.+) (RA|TV)(\d+)$/;
 
@@ -46,9 +48,11 @@ export function describeLicencePurpose(licencePurpose: string): string {
 
 /** Expands the codes in one `Transmitter.areaServed`, or in the list in `Site.licenceArea`. */
 export function describeAreaServed(areaServed: string): string {
+  const expandedArea = expandMountAbbreviation(areaServed);
+  if (!ANY_AREA_CODE.test(expandedArea)) return expandedArea;
   return AREA_REPLACEMENTS.reduce(
     (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    expandMountAbbreviation(areaServed),
+    expandedArea,
   );
 }
 

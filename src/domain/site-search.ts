@@ -1,7 +1,8 @@
+import { describeAreaServed } from './regulator-codes';
 import { createSearchKey } from './search-key';
 import {
-  createFrequencyToken,
   createSearchFields,
+  createTuningToken,
   parseSearchPatterns,
   type SearchFields,
 } from './search-patterns';
@@ -22,7 +23,7 @@ function buildSearchColumns(siteIndex: SiteIndex): SearchColumns {
   const rows = siteIndex.sites.map(createSearchFields);
   return {
     keys: createTextColumn(rows.map(({ keys }) => keys)),
-    frequencies: createTextColumn(rows.map(({ frequencies }) => frequencies)),
+    tuning: createTextColumn(rows.map(({ tuning }) => tuning)),
     name: createTextColumn(rows.map(({ name }) => name)),
   };
 }
@@ -37,13 +38,15 @@ function getSearchColumns(siteIndex: SiteIndex): SearchColumns {
 export function searchRows(siteIndex: SiteIndex, query: string): readonly number[] {
   if (query.trim() === '') return siteIndex.allRowIndexes;
   const columns = getSearchColumns(siteIndex);
-  const rowIndexes = parseSearchPatterns(query).flatMap(({ field, substring }) =>
-    findMatchingRows(columns[field], substring),
-  );
+  const rowIndexes = parseSearchPatterns(query).flatMap(({ field, substring, state }) => {
+    const matchingRows = findMatchingRows(columns[field], substring);
+    if (state === undefined) return matchingRows;
+    return matchingRows.filter((rowIndex) => siteIndex.sites[rowIndex]?.state === state);
+  });
   return [...new Set(rowIndexes)].sort((first, second) => first - second);
 }
 
-/** The sites whose name, official name, area, call sign or frequency matches, in name order. */
+/** The sites whose names, area, call sign, frequency or channel match, in name order. */
 export function searchSites(siteIndex: SiteIndex, query: string): IndexedSite[] {
   return getSitesAtRows(siteIndex, searchRows(siteIndex, query));
 }
@@ -56,21 +59,22 @@ export function findSearchMatch(site: IndexedSite, query: string): SearchMatch {
   const matchesKey = (text: string | null): boolean =>
     matchesField('keys', createSearchKey(text ?? ''));
 
-  const frequencyMatch = site.transmitters.find((transmitter) =>
-    matchesField('frequencies', createFrequencyToken(transmitter)),
+  const tuningMatch = site.transmitters.find((transmitter) =>
+    matchesField('tuning', createTuningToken(transmitter)),
   );
-  if (frequencyMatch) return { field: 'transmitter', transmitter: frequencyMatch };
+  if (tuningMatch) return { field: 'transmitter', transmitter: tuningMatch };
 
   const field = (['name', 'licenceArea', 'officialName'] as const).find((candidate) =>
     matchesKey(site[candidate]),
   );
   if (field) return { field };
+  if (matchesKey(describeAreaServed(site.licenceArea ?? ''))) return { field: 'licenceArea' };
 
   const callSignMatch = site.transmitters.find(({ callSign }) => matchesKey(callSign));
   return callSignMatch ? { field: 'transmitter', transmitter: callSignMatch } : { field: 'name' };
 }
 
-/** The type of the transmitter that matched `query`, if a call sign or frequency matched. */
+/** The type of the transmitter that matched `query`, if a call sign, frequency or channel did. */
 export function findMatchedType(site: IndexedSite, query: string): TransmitterType | undefined {
   const match = findSearchMatch(site, query);
   return match.field === 'transmitter' ? match.transmitter.type : undefined;

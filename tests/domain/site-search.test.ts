@@ -71,6 +71,36 @@ test('a partly typed frequency keeps its completions', () => {
   expect(searchIds('105.')).toEqual(expect.arrayContaining(searchIds('105.7')));
 });
 
+test.each([
+  ['RF 12', 'DTV', '12'],
+  ['rf9', 'DTV', '9'],
+  ['RF channel 9a', 'DTV', '9A'],
+  ['UHF 35', 'DTV', '35'],
+  ['block 9a', 'DAB', '9A'],
+])('%j finds exactly the sites with %s on channel %s', (query, expectedType, expectedChannel) => {
+  expect(searchIds(query)).toEqual(
+    findIdsByTransmitter(
+      ({ type, channel }) => type === expectedType && channel === expectedChannel,
+    ),
+  );
+});
+
+test.each([
+  ['Maryborough QLD', 'QLD'],
+  ['maryborough, vic', 'VIC'],
+])('%j finds the town in that state only', (query, expectedState) => {
+  const townIds = searchIds('maryborough');
+  expect(searchIds(query)).toEqual(
+    findIds(({ id, state }) => townIds.includes(id) && state === expectedState),
+  );
+});
+
+test('an area is found by the words that the app shows for its codes', () => {
+  expect(searchIds('north east tasmania')).toEqual(
+    findIds(({ licenceArea }) => licenceArea?.includes('NE Tasmania')),
+  );
+});
+
 test('a blank query returns every site', () => {
   expect(searchIds('  ')).toHaveLength(2015);
 });

@@ -8,7 +8,7 @@ import {
   joinDetails,
 } from '../../domain/format';
 import { calculateBearingDeg, calculateDistanceKm, type Coordinates } from '../../domain/geodesy';
-import { describeAreaServed } from '../../domain/regulator-codes';
+import { describeAreaServed, describeLicencePurpose } from '../../domain/regulator-codes';
 import { createSearchKey } from '../../domain/search-key';
 import type { Polarisation, Transmitter } from '../../domain/site';
 import type { IndexedSite } from '../../domain/site-index';
@@ -79,10 +79,11 @@ export function getMatchSubtitle(site: IndexedSite, query: string): string {
   const match = findSearchMatch(site, query);
   if (match.field === 'officialName') return joinDetails(site.officialName);
   if (match.field !== 'transmitter') return getSiteSubtitle(site);
-  const { tvNetwork, callSign, areaServed } = match.transmitter;
+  const { tvNetwork, callSign, licencePurpose, areaServed } = match.transmitter;
   return joinDetails(
     tvNetwork,
-    callSign,
+    callSign ?? (licencePurpose && describeLicencePurpose(licencePurpose)),
+    formatChannel(match.transmitter),
     formatFrequency(match.transmitter),
     areaServed && describeAreaServed(areaServed),
   );
