@@ -3,12 +3,13 @@ import { StyleSheet } from 'react-native';
 import { Path } from 'react-native-svg';
 
 import { DARK_MAP_COLORS } from '../../src/features/map/map-colors';
+import { renderMap } from '../features/map/render-map';
 import { calculateContrastRatio } from '../support/contrast';
-import { pressControl, renderApp, settleApp, typeText } from '../support/render-app';
+import { pressControl, settleApp, typeText } from '../support/render-app';
 
 describe('7. Favourite', () => {
   async function starSiteOnMap() {
-    const app = await renderApp({ route: '/map' });
+    const app = await renderMap();
     await pressControl(/^Frankston pin/);
     await pressControl('Add Frankston to favourites');
     return app;
@@ -28,7 +29,7 @@ describe('7. Favourite', () => {
 });
 
 test('searching for Bundaberg names Mount Goonaneman as its TV site', async () => {
-  await renderApp({ route: '/map', simulatorState: { isOnline: false } });
+  await renderMap({ simulatorState: { isOnline: false } });
   await typeText('Search the map', 'Bundaberg');
   await pressControl('Bundaberg, town in QLD');
   expect(screen.getByText('TV at map centre: Mount Goonaneman')).toBeVisible();
@@ -36,7 +37,7 @@ test('searching for Bundaberg names Mount Goonaneman as its TV site', async () =
 
 describe("the keyboard's search key", () => {
   async function submitSearch(text) {
-    await renderApp({ route: '/map' });
+    await renderMap();
     await typeText('Search the map', text);
     fireEvent(screen.getByLabelText('Search the map'), 'submitEditing');
     await settleApp();
@@ -57,7 +58,7 @@ describe('12. Appearance: the dark Map', () => {
   const { land } = DARK_MAP_COLORS;
 
   beforeEach(async () => {
-    await renderApp({ route: '/map', preferences: { appearance: 'light' } });
+    await renderMap({ preferences: { appearance: 'light' } });
     await pressControl('Settings', 'tab');
     await pressControl('Dark', 'radio');
     await pressControl('Map', 'tab');

@@ -1,13 +1,10 @@
-import { memo, useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { memo, useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  type SharedValue,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { BasemapDrawing, CoastDrawing, type DrawingProps } from './basemap-drawing';
 import { createCentredStyle } from './centred-style';
+import { useMountOpacity } from './use-mount-opacity';
 import { calculateScreenOffset, type MapCamera } from '../../domain/map-camera';
 import { addOverscan, type MapViewport } from '../../domain/map-viewport';
 
@@ -35,17 +32,13 @@ const Layer = memo(function Layer({
 }: LayerProps): ReactNode {
   const drawnViewport = getDrawnViewport(viewport);
   const drawnCamera = drawnViewport.camera;
-
-  // The first transform is computed during render, and is stale if a gesture is in progress. The
-  // layer is transparent until the UI thread has computed its own.
-  const opacity = useSharedValue(0);
+  const opacity = useMountOpacity();
   const animatedStyle = useAnimatedStyle(() => {
     const camera = liveCamera.get();
     const { x, y } = calculateScreenOffset(camera, drawnCamera);
     const scale = 2 ** (camera.zoom - drawnCamera.zoom);
     return { opacity: opacity.get(), transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
-  useEffect(() => opacity.set(1), [opacity]);
 
   return (
     <Animated.View

@@ -1,18 +1,12 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-  type SharedValue,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { createCentredStyle } from './centred-style';
+import { useMountOpacity } from './use-mount-opacity';
 import { calculateScreenOffset, type MapCamera } from '../../domain/map-camera';
 import type { WorldPoint } from '../../domain/map-projection';
 import type { MapSize } from '../../domain/map-viewport';
-
-const FADE_DURATION_MS = 150;
 
 interface MapAnchorProps extends ViewProps {
   liveCamera: SharedValue<MapCamera>;
@@ -33,7 +27,7 @@ export function MapAnchor({
   style,
   ...props
 }: MapAnchorProps): ReactNode {
-  const opacity = useSharedValue(0);
+  const opacity = useMountOpacity();
   const animatedStyle = useAnimatedStyle(() => {
     const offset = calculateScreenOffset(liveCamera.get(), { x, y });
     return {
@@ -41,7 +35,6 @@ export function MapAnchor({
       transform: [{ translateX: offset.x + offsetX }, { translateY: offset.y + offsetY }],
     };
   });
-  useEffect(() => opacity.set(withTiming(1, { duration: FADE_DURATION_MS })), [opacity]);
 
   return <Animated.View style={[createCentredStyle(size), style, animatedStyle]} {...props} />;
 }

@@ -25,8 +25,7 @@ export const OfflineLabels = memo(function OfflineLabels({
   const labels = placeMapLabels(loadTowns(), markers, viewport, userPoint);
   return labels.map(({ id, kind, text, point, offset, width }) => (
     <MapAnchor
-      // A label that changes sides mounts again, so that it fades in there.
-      key={`${id} ${offset.x} ${offset.y}`}
+      key={id}
       testID={`${kind}-label`}
       aria-hidden
       liveCamera={liveCamera}
