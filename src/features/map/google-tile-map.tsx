@@ -11,11 +11,16 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { GOOGLE_MAP_STYLES } from './google-map-style';
 import { GoogleMarker, GoogleUserMarker } from './google-markers';
-import { MAX_ZOOM, MIN_ZOOM, type MapCamera } from '../../domain/map-camera';
+import { areCamerasClose, MAX_ZOOM, MIN_ZOOM, type MapCamera } from '../../domain/map-camera';
+import type { MapMarker } from '../../domain/map-clusters';
 import { unprojectPoint } from '../../domain/map-projection';
 import { fitCameraToRegion } from '../../domain/map-viewport';
 import type { MapRendererProps } from '../dependencies/map-renderer-props';
 import { useTheme } from '../ui/theme';
+
+/** The SDK reports its region in whole pixels, so a camera read back differs by up to this much. */
+const OFFSET_TOLERANCE = 1;
+const ZOOM_TOLERANCE = 0.02;
 
 function createGoogleCamera(camera: MapCamera): Camera {
   return { center: unprojectPoint(camera), zoom: camera.zoom, heading: 0, pitch: 0 };
@@ -36,12 +41,12 @@ export function GoogleTileMap({
   const isReadyRef = useRef(false);
   const [initialCamera] = useState(() => createGoogleCamera(viewport.camera));
 
-  useImperativeHandle(ref, () => ({
-    moveCamera(camera): void {
-      if (isMotionReduced) mapRef.current?.setCamera(createGoogleCamera(camera));
-      else mapRef.current?.animateCamera(createGoogleCamera(camera));
-    },
-  }));
+  function moveCamera(camera: MapCamera): void {
+    if (isMotionReduced) mapRef.current?.setCamera(createGoogleCamera(camera));
+    else mapRef.current?.animateCamera(createGoogleCamera(camera));
+  }
+
+  useImperativeHandle(ref, () => ({ moveCamera }));
 
   function handleReady(): void {
     isReadyRef.current = true;
@@ -53,7 +58,15 @@ export function GoogleTileMap({
   function handleRegionChange(region: Region): void {
     // Before it is ready and laid out, the native map reports a default or empty region.
     if (!isReadyRef.current || region.longitudeDelta <= 0) return;
-    handlers.onCameraChange(fitCameraToRegion(region, viewport.width));
+    const camera = fitCameraToRegion(region, viewport.width);
+    if (areCamerasClose(viewport.camera, camera, OFFSET_TOLERANCE, ZOOM_TOLERANCE)) return;
+    handlers.onCameraChange(camera);
+  }
+
+  function handleMarkerPress(marker: MapMarker): void {
+    // iOS ignores `moveOnMarkerPress` and starts to centre the marker. This cancels that move.
+    moveCamera(viewport.camera);
+    handlers.onMarkerPress(marker);
   }
 
   function handlePress({ nativeEvent }: MapPressEvent): void {
@@ -88,7 +101,7 @@ export function GoogleTileMap({
           key={marker.id}
           marker={marker}
           zoom={viewport.camera.zoom}
-          onPress={handlers.onMarkerPress}
+          onPress={handleMarkerPress}
         />
       ))}
       {userPoint && <GoogleUserMarker point={userPoint} />}

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import type { AppDependencies } from '../dependencies/app-dependencies';
@@ -5,7 +6,7 @@ import { useDependencies } from '../dependencies/dependencies-context';
 import { usePreference } from '../preferences/preferences-provider';
 
 export interface TileMapState {
-  /** `null` without a key or a connection, and when the user prefers the offline map. */
+  /** `null` without a key, a connection or focus, and when the user prefers the offline map. */
   TileMap: AppDependencies['TileMap'];
   isReady: boolean;
   markReady: () => void;
@@ -14,11 +15,13 @@ export interface TileMapState {
 export function useTileMap(): TileMapState {
   const { TileMap, connectivity } = useDependencies();
   const [prefersOfflineMap] = usePreference('prefersOfflineMap');
+  const isFocused = useIsFocused();
   const [isOnline, setIsOnline] = useState(false);
   const [isReady, setIsReady] = useState(false);
   useEffect(() => connectivity.watchConnectivity(setIsOnline), [connectivity]);
 
-  const isAllowed = isOnline && !prefersOfflineMap;
+  // A hidden tile map would still follow the first position fix, and request the tiles around it.
+  const isAllowed = isFocused && isOnline && !prefersOfflineMap;
   if (isReady && !isAllowed) setIsReady(false);
   return { TileMap: isAllowed ? TileMap : null, isReady, markReady: () => setIsReady(true) };
 }

@@ -2,9 +2,11 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { UIManager } from 'react-native';
 
 import { getMarkerOffset, NEARBY_PIN } from './map-queries';
+import { renderMap } from './render-map';
 import { LOCALITIES } from '../../../dev/localities';
+import { AUSTRALIA_REGION } from '../../../src/domain/map-viewport';
 import { LIGHT_THEME } from '../../../src/features/ui/theme';
-import { pressControl, renderApp, settleApp } from '../../support/render-app';
+import { pressControl, settleApp } from '../../support/render-app';
 
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
 // react-native-maps checks for its native views on import.
@@ -25,7 +27,7 @@ async function emitMapEvent(eventName, nativeEvent = {}) {
 }
 
 function renderLoadingMap(options = {}) {
-  return renderApp({ route: '/map', dependencies: { TileMap: GoogleTileMap }, ...options });
+  return renderMap({ dependencies: { TileMap: GoogleTileMap }, ...options });
 }
 
 async function renderReadyMap(options = {}) {
@@ -54,6 +56,20 @@ describe('the choice of renderer', () => {
   test('the native map does not mount before the Map tab opens', async () => {
     await renderLoadingMap({ route: '/' });
     expect(queryNativeMap()).toBeNull();
+  });
+
+  test('the native map unmounts when the user leaves the tab', async () => {
+    await renderReadyMap();
+    await pressControl('Settings', 'tab');
+    expect(queryNativeMap()).toBeNull();
+  });
+
+  test('the native map returns with the camera that the user left', async () => {
+    await renderReadyMap();
+    await pressControl('Zoom in');
+    await pressControl('Settings', 'tab');
+    await pressControl('Map', 'tab');
+    expect(queryNativeMap().props.initialCamera.zoom).toBe(9);
   });
 
   test('the offline map shows the pins while the native map is not ready', async () => {
@@ -150,6 +166,23 @@ describe('GoogleTileMap', () => {
     await renderReadyMap();
     await pressControl('Zoom out');
     expect(animateCamera).toHaveBeenLastCalledWith(expect.objectContaining({ zoom: 7 }));
+  });
+
+  test('pressing a pin holds the camera, which iOS would centre on it', async () => {
+    const animateCamera = jest.spyOn(MapView.prototype, 'animateCamera').mockClear();
+    await renderMapWithSelection();
+    expect(animateCamera.mock.lastCall[0].center.longitude).toBeCloseTo(
+      LOCALITIES.Berwick.longitude,
+    );
+  });
+
+  test('the first fix centres a map that has reported only its initial region', async () => {
+    const animateCamera = jest.spyOn(MapView.prototype, 'animateCamera').mockClear();
+    const { setSimulatorState } = await renderReadyMap({ simulatorState: { position: null } });
+    const roundedRegion = { ...AUSTRALIA_REGION, longitude: AUSTRALIA_REGION.longitude + 0.02 };
+    await emitMapEvent('regionChangeComplete', { region: roundedRegion });
+    await setSimulatorState({ position: LOCALITIES.Hobart });
+    expect(animateCamera.mock.lastCall[0].center.latitude).toBeCloseTo(LOCALITIES.Hobart.latitude);
   });
 
   test('a long press opens the editor at that point', async () => {
