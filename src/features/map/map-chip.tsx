@@ -20,7 +20,8 @@ export function MapChip({ graphic, ...props }: TouchableProps & { graphic: React
 }
 
 const styles = StyleSheet.create({
-  target: { alignSelf: 'flex-start', maxWidth: '100%' },
+  // On Android, Gesture Handler passes a touch on a view with no background to the map below it.
+  target: { alignSelf: 'flex-start', maxWidth: '100%', backgroundColor: '#00000001' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,10 +1,11 @@
 import { act, screen } from 'expo-router/testing-library';
-import { Dimensions } from 'react-native';
+import { Dimensions, processColor, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { getMarkerOffset } from './map-queries';
-import { renderApp, settleApp } from '../../support/render-app';
+import { renderMap } from './render-map';
+import { settleApp } from '../../support/render-app';
 
 async function performGesture(testId, finalValues) {
   const events = [
@@ -19,7 +20,7 @@ async function performGesture(testId, finalValues) {
   await settleApp();
 }
 
-beforeEach(() => renderApp({ route: '/map' }));
+beforeEach(() => renderMap());
 
 test('the map stays where a slow pan leaves it', async () => {
   await performGesture('map-pan', {
@@ -51,4 +52,10 @@ test('a pinch stops at the highest zoom', async () => {
   await performGesture('map-pinch', { scale: 10_000 });
   expect(screen.getByLabelText('Map scale: 100 m')).toBeVisible();
   expect(screen.getByLabelText('Zoom in')).toBeDisabled();
+});
+
+test("a chip's whole target has a background, which stops Android passing its touches to the map", () => {
+  const { style } = screen.getByLabelText(/^TV at map centre/).props;
+  const alpha = processColor(StyleSheet.flatten(style).backgroundColor) >>> 24;
+  expect(alpha).toBeGreaterThan(0);
 });
