@@ -80,6 +80,15 @@ const mapScenes: Scene[] = [
     expectedText: 'Best first',
   },
   {
+    name: 'map-tv-choice-selected',
+    prepare: async (page) => {
+      await selectResult(page, 'Bundaberg', /^Bundaberg, town/);
+      await pressButton(page, 'TV at map centre');
+      await pressButton(page, /^Mount Goonaneman, /);
+    },
+    expectedText: 'Point to site',
+  },
+  {
     name: 'map-no-tv',
     simulatorState: { position: LOCALITIES.Nullarbor },
     prepare: (page) => pressButton(page, 'TV at map centre'),
@@ -88,7 +97,7 @@ const mapScenes: Scene[] = [
   {
     name: 'map-coincident-masts',
     route: '/map?siteId=acma-10044210',
-    prepare: (page) => pressButton(page, 'Group of 2 sites'),
+    prepare: (page) => pressButton(page, '1 more site'),
     expectedText: 'at this spot',
   },
   {

@@ -62,6 +62,13 @@ export function zoomCamera(
   return panCamera({ x, y, zoom }, focalOffset);
 }
 
+/** Keeps the centre, and zooms out by whole levels until `point` is within `radius` screen points. */
+export function zoomOutToPoint(camera: MapCamera, point: WorldPoint, radius: number): MapCamera {
+  const { x, y } = calculateScreenOffset(camera, point);
+  const zoomChange = Math.min(0, Math.floor(Math.log2(radius / Math.hypot(x, y))));
+  return zoomCamera(camera, zoomChange, { x: 0, y: 0 });
+}
+
 /** Whether the cameras are within `maxOffset` screen points and `maxZoomChange` of each other. */
 export function areCamerasClose(
   first: MapCamera,

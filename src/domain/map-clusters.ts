@@ -114,3 +114,18 @@ export function listClusterSites(
     .getLeaves(clusterId, Infinity)
     .map(({ properties }) => properties.site);
 }
+
+/** Removes the pin of `site`, or subtracts `site` from the count of the cluster that contains it. */
+export function excludeSite(
+  clusterIndex: ClusterIndex,
+  markers: readonly MapMarker[],
+  site: IndexedSite,
+): MapMarker[] {
+  return markers
+    .filter(({ id }) => id !== site.id)
+    .map((marker) =>
+      marker.kind === 'cluster' && listClusterSites(clusterIndex, marker).includes(site)
+        ? { ...marker, id: `${marker.id}-remainder`, siteCount: marker.siteCount - 1 }
+        : marker,
+    );
+}

@@ -59,10 +59,12 @@ function listTownCandidates(towns: readonly Town[], viewport: MapViewport): Labe
   return candidates;
 }
 
+/** The callout names the selected site. */
 function listSiteCandidates(markers: readonly MapMarker[], zoom: number): LabelCandidate[] {
   if (zoom < MIN_SITE_LABEL_ZOOM) return [];
   return markers
     .filter((marker) => marker.kind === 'site')
+    .filter(({ isSelected }) => !isSelected)
     .map((marker) => ({
       id: marker.id,
       kind: 'site',

@@ -2,6 +2,7 @@ import { createBounds, doBoundsOverlap, type Bounds } from './map-bounds';
 import { calculateScreenOffset, MAX_ZOOM, type MapCamera } from './map-camera';
 import {
   createSiteMarker,
+  excludeSite,
   queryClusterIndex,
   type ClusterIndex,
   type MapMarker,
@@ -100,7 +101,7 @@ export function getMarkerPriority(marker: MapMarker): number {
   return source === 'custom' ? 1 : 0;
 }
 
-/** The markers in and just around `viewport`. `selectedSite` has a pin even inside a cluster. */
+/** The markers in and just around `viewport`. `selectedSite` always has a pin of its own. */
 export function listMapMarkers(
   clusterIndex: ClusterIndex,
   viewport: MapViewport,
@@ -109,9 +110,9 @@ export function listMapMarkers(
 ): MapMarker[] {
   const { camera } = viewport;
   const worldBounds = calculateWorldBounds(addOverscan(viewport));
-  const markers = queryWithinLimit(clusterIndex, worldBounds, camera.zoom).filter(
-    ({ id }) => id !== selectedSite?.id,
-  );
-  if (selectedSite) markers.unshift({ ...createSiteMarker(selectedSite), isSelected: true });
-  return separateMarkers(markers, camera, userPoint);
+  const markers = queryWithinLimit(clusterIndex, worldBounds, camera.zoom);
+  if (selectedSite === null) return separateMarkers(markers, camera, userPoint);
+  const selectedMarker = { ...createSiteMarker(selectedSite), isSelected: true };
+  const otherMarkers = excludeSite(clusterIndex, markers, selectedSite);
+  return separateMarkers([selectedMarker, ...otherMarkers], camera, userPoint);
 }

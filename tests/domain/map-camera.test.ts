@@ -11,6 +11,7 @@ import {
   MIN_ZOOM,
   panCamera,
   zoomCamera,
+  zoomOutToPoint,
 } from '../../src/domain/map-camera';
 import { trimDashedLine } from '../../src/domain/map-line';
 import { projectCoordinates, unprojectPoint } from '../../src/domain/map-projection';
@@ -44,6 +45,16 @@ test('the projection matches d3-geo', () => {
 
 test('unprojectPoint inverts the projection', () => {
   expect(calculateDistanceKm(unprojectPoint(camera), LOCALITIES.Hobart)).toBeCloseTo(0, 6);
+});
+
+test.each([
+  [0, 8],
+  [90, 8],
+  [110, 7],
+  [390, 6],
+])('a point %i points from the centre is within 100 at zoom %i', (distance, expectedZoom) => {
+  const point = calculateWorldPoint(camera, { x: distance, y: 0 });
+  expect(zoomOutToPoint(camera, point, 100)).toEqual({ ...camera, zoom: expectedZoom });
 });
 
 test('a pole projects to the edge of the world', () => {

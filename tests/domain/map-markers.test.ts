@@ -1,6 +1,5 @@
 import { createViewport, ZOOM_LEVELS } from './map-viewports';
 import { LOCALITIES } from '../../dev/localities';
-import { loadBundledDataset } from '../../src/data/bundled-dataset';
 import { doBoundsOverlap } from '../../src/domain/map-bounds';
 import { MAX_ZOOM, MIN_ZOOM } from '../../src/domain/map-camera';
 import {
@@ -9,10 +8,9 @@ import {
   listClusterSites,
 } from '../../src/domain/map-clusters';
 import { calculateMarkerBounds, listMapMarkers } from '../../src/domain/map-markers';
-import { buildSiteIndex } from '../../src/domain/site-index';
+import { bundledSiteIndex } from '../support/site-indexes';
 
-const dataset = loadBundledDataset();
-const { sites, siteById } = buildSiteIndex(dataset.sites, dataset.transmitters);
+const { sites, siteById } = bundledSiteIndex;
 const clusterIndex = buildClusterIndex(sites);
 const coincidentSite = siteById.get('acma-10044210');
 const isolatedSite = siteById.get('acma-150627');
@@ -52,10 +50,14 @@ test.each([
   expect(Math.max(...markerCounts) + 1).toBeLessThanOrEqual(150);
 });
 
-test('the markers at the lowest zoom count every site', () => {
+test.each([
+  ['no selection', null],
+  ['a selection', coincidentSite],
+])('with %s, the markers at the lowest zoom count every site once', (_, selectedSite) => {
   const markers = listMapMarkers(
     clusterIndex,
     createViewport(LOCALITIES['Alice Springs'], MIN_ZOOM),
+    selectedSite,
   );
   expect(markers.reduce((total, { siteCount = 1 }) => total + siteCount, 0)).toBe(sites.length);
 });
@@ -89,8 +91,15 @@ test('a cluster is gone at its expansion zoom', () => {
 test('a selected site has a pin beside its cluster', () => {
   const viewport = createViewport(coincidentSite, 12);
   const markers = listMapMarkers(clusterIndex, viewport, coincidentSite);
-  expect(markers).toMatchObject([{ id: coincidentSite.id, isSelected: true }, { siteCount: 2 }]);
+  expect(markers).toMatchObject([{ id: coincidentSite.id, isSelected: true }, { siteCount: 1 }]);
   expect(doMarkersOverlap(markers, viewport)).toBe(false);
+});
+
+test("a cluster's id changes with its count, so that Google's map redraws it", () => {
+  const viewport = createViewport(coincidentSite, 12);
+  const [cluster] = listMapMarkers(clusterIndex, viewport);
+  const [, remainder] = listMapMarkers(clusterIndex, viewport, coincidentSite);
+  expect(remainder.id).not.toBe(cluster.id);
 });
 
 test('an official cluster does not absorb a custom site', () => {

@@ -1,22 +1,20 @@
 import { createViewport, ZOOM_LEVELS } from './map-viewports';
 import townRows from '../../assets/data/basemap-towns.json';
-import dataset from '../../assets/data/dataset.json';
 import { LOCALITIES } from '../../dev/localities';
 import { doBoundsOverlap } from '../../src/domain/map-bounds';
 import { buildClusterIndex } from '../../src/domain/map-clusters';
 import { calculateLabelBounds, placeMapLabels } from '../../src/domain/map-labels';
 import { calculateMarkerBounds, listMapMarkers } from '../../src/domain/map-markers';
 import { searchMap } from '../../src/domain/map-search';
-import { buildSiteIndex } from '../../src/domain/site-index';
 import { decodeTowns } from '../../src/domain/town';
+import { bundledSiteIndex as siteIndex } from '../support/site-indexes';
 
 const towns = decodeTowns(townRows);
-const siteIndex = buildSiteIndex(dataset.sites, dataset.transmitters);
 const clusterIndex = buildClusterIndex(siteIndex.sites);
 
-function listLabelTexts(coordinates, zoom) {
+function listLabelTexts(coordinates, zoom, selectedSite = null) {
   const viewport = createViewport(coordinates, zoom);
-  return placeMapLabels(towns, listMapMarkers(clusterIndex, viewport), viewport).map(
+  return placeMapLabels(towns, listMapMarkers(clusterIndex, viewport, selectedSite), viewport).map(
     ({ text }) => text,
   );
 }
@@ -52,6 +50,11 @@ describe('placeMapLabels', () => {
 
   test('names a pin at a local zoom', () => {
     expect(listLabelTexts(siteIndex.siteById.get('acma-150627'), 12)).toEqual(['Lord Howe Island']);
+  });
+
+  test('does not name the selected pin', () => {
+    const site = siteIndex.siteById.get('acma-150627');
+    expect(listLabelTexts(site, 12, site)).toEqual([]);
   });
 });
 

@@ -12,7 +12,12 @@ import { SiteCallout } from './site-callout';
 import { useMapViewport } from './use-map-viewport';
 import { useRequestedSite } from './use-requested-site';
 import { useTileMap } from './use-tile-map';
-import { calculateScreenOffset, panCamera } from '../../domain/map-camera';
+import {
+  calculateScreenOffset,
+  panCamera,
+  zoomOutToPoint,
+  type MapCamera,
+} from '../../domain/map-camera';
 import {
   buildClusterIndex,
   findExpansionZoom,
@@ -29,6 +34,8 @@ import { useSite, useSiteIndex } from '../sites/sites-provider';
 
 const SITE_ZOOM = 10;
 const TOWN_ZOOM = 9;
+/** In screen points. A pin this near the centre is clear of the search field and the TV chip. */
+const TV_CHOICE_RADIUS = 88;
 /** The strip along the bottom edge that holds the scale bar, or Google's logo. */
 const FOOTER_HEIGHT = 32;
 /** The height of the footer, the callout and the chip above it, at the default text size. */
@@ -65,11 +72,17 @@ export function MapScreen(): ReactNode {
     moveCamera({ ...projectCoordinates(site), zoom: Math.max(camera.zoom, SITE_ZOOM) });
   }
 
-  /** Moves the map only as far as it takes to keep the pin above the callout. */
-  function selectSite(site: IndexedSite): void {
+  /** Pans from `targetCamera` only as far as it takes to keep the pin above the callout. */
+  function selectSite(site: IndexedSite, targetCamera: MapCamera = camera): void {
     setSelectedSiteId(site.id);
-    const overlap = calculateScreenOffset(camera, projectCoordinates(site)).y - clearHeight;
-    if (overlap > 0) moveCamera(panCamera(camera, { x: 0, y: -overlap }));
+    const overlap = calculateScreenOffset(targetCamera, projectCoordinates(site)).y - clearHeight;
+    if (overlap > 0) moveCamera(panCamera(targetCamera, { x: 0, y: -overlap }));
+    else if (targetCamera !== camera) moveCamera(targetCamera);
+  }
+
+  /** Keeps the centre, which is the place that the choice applies to. */
+  function selectTvChoice(site: IndexedSite): void {
+    selectSite(site, zoomOutToPoint(camera, projectCoordinates(site), TV_CHOICE_RADIUS));
   }
 
   function clearSelection(): void {
@@ -112,7 +125,7 @@ export function MapScreen(): ReactNode {
         moveCamera({ ...town.point, zoom: TOWN_ZOOM });
       }}
     >
-      <CentreTvChip camera={camera} onSelectSite={showSite} />
+      <CentreTvChip camera={camera} onSelectSite={selectTvChoice} />
       <View style={styles.footer}>
         <View style={styles.controls}>
           <View style={styles.legend}>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -34,7 +34,12 @@ export function getPinColor(pinType: PinType): ColorToken {
   return pinType === 'custom' ? 'custom' : TYPE_COLORS[pinType];
 }
 
-export function Pin({ type, size = PIN_SIZE }: { type: PinType; size?: MapSize }): ReactNode {
+interface PinProps {
+  type: PinType;
+  size?: MapSize;
+}
+
+export const Pin = memo(function Pin({ type, size = PIN_SIZE }: PinProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Svg {...size} viewBox="0 0 24 32">
@@ -48,7 +53,7 @@ export function Pin({ type, size = PIN_SIZE }: { type: PinType; size?: MapSize }
       <Path d={PIN_SYMBOLS[type]} fill={colors.surface} />
     </Svg>
   );
-}
+});
 
 interface ClusterBadgeProps {
   siteCount: number;
@@ -56,13 +61,14 @@ interface ClusterBadgeProps {
   isCustom?: boolean;
 }
 
+/** `siteCount` is 1 when the other site of a pair is selected. */
 export function ClusterBadge({ siteCount, size, isCustom = false }: ClusterBadgeProps): ReactNode {
   const { colors, colorScheme } = useTheme();
   const outlineColor = colorScheme === 'dark' ? colors.textSecondary : colors.surface;
   return (
     <View style={[styles.cluster, size, { borderColor: isCustom ? colors.custom : outlineColor }]}>
       <Text variant="labelStrong" allowFontScaling={false} style={styles.count}>
-        {siteCount}
+        {siteCount === 1 ? '+1' : siteCount}
       </Text>
     </View>
   );

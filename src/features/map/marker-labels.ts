@@ -8,6 +8,7 @@ export const USER_DOT_LABEL = 'Your location';
 export function describeMarker(marker: MapMarker): string {
   if (marker.kind === 'cluster') {
     const noun = marker.source === 'custom' ? 'custom site' : 'site';
+    if (marker.siteCount === 1) return `1 more ${noun}`;
     return `Group of ${formatCount(marker.siteCount, noun)}`;
   }
   const { name, source, types } = marker.site;

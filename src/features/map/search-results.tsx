@@ -53,7 +53,7 @@ export function SearchResults({
   const initialSiteCount =
     towns.length > 0 ? Math.min(namedSiteCount, MAX_SITE_COUNT_BEFORE_TOWNS) : PAGE_SIZE;
   const siteCount = initialSiteCount + extraSiteCount;
-  const hiddenSites = formatCount(sites.length - siteCount, siteCount > 0 ? 'more site' : 'site');
+  const nextPageSize = Math.min(sites.length - siteCount, PAGE_SIZE);
 
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.container}>
@@ -75,10 +75,10 @@ export function SearchResults({
                   onPress={() => onSelectSite(site)}
                 />
               ))}
-              {sites.length > siteCount && (
+              {nextPageSize > 0 && (
                 <Button
                   variant="link"
-                  label={`Show ${hiddenSites}`}
+                  label={`Show ${formatCount(nextPageSize, siteCount > 0 ? 'more site' : 'site')}`}
                   onPress={() => setExtraSiteCount(extraSiteCount + PAGE_SIZE)}
                 />
               )}
