@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { loadTowns } from './basemap-assets';
 import { SearchResults } from './search-results';
+import { StatusBarScrim } from './status-bar-scrim';
 import { searchMap } from '../../domain/map-search';
 import { createSearchKey } from '../../domain/search-key';
 import type { IndexedSite } from '../../domain/site-index';
@@ -76,7 +77,12 @@ export function MapLayout({
           onSubmit={submitSearch}
         />
         {isSearching ? (
-          <SearchResults query={query} onSelectSite={selectSite} onSelectTown={selectTown} />
+          <SearchResults
+            key={query}
+            query={query}
+            onSelectSite={selectSite}
+            onSelectTown={selectTown}
+          />
         ) : (
           children
         )}
@@ -88,6 +94,7 @@ export function MapLayout({
         style={StyleSheet.absoluteFill}
       >
         {map}
+        <StatusBarScrim />
       </View>
     </View>
   );

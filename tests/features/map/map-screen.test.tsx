@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { getMarkerOffset, NEARBY_PIN } from './map-queries';
+import { renderMap } from './render-map';
 import { LOCALITIES } from '../../../dev/localities';
 import { openSiteDetail } from '../../../src/features/sites/site-routes';
-import { pressControl, renderApp, settleApp, typeText } from '../../support/render-app';
+import { pressControl, settleApp, typeText } from '../../support/render-app';
 
 const LORD_HOWE_SITE_ID = 'acma-150627';
 /** The selected pin is 44 points tall and stands on its site. */
@@ -25,14 +26,14 @@ describe('Show on map', () => {
   test.each(['/', '/map', '/explore', '/favourites', '/settings'])(
     'selects and centres the site from %s',
     async (route) => {
-      await renderApp({ route });
+      await renderMap({ route });
       await showLordHoweOnMap();
       expectLordHoweSelected();
     },
   );
 
   test.each(['Map', 'Nearby'])('works a second time from %s', async (tabName) => {
-    await renderApp();
+    await renderMap({ route: '/' });
     await showLordHoweOnMap();
     await pressControl('Close Lord Howe Island');
     await pressControl('Centre on my location');
@@ -42,7 +43,7 @@ describe('Show on map', () => {
   });
 
   test('does not repeat when the user returns to the tab', async () => {
-    await renderApp();
+    await renderMap({ route: '/' });
     await showLordHoweOnMap();
     await pressControl('Close Lord Howe Island');
     await pressControl('Nearby', 'tab');
@@ -51,7 +52,7 @@ describe('Show on map', () => {
   });
 
   test('ignores an unknown site', async () => {
-    await renderApp({ route: '/map?siteId=unknown' });
+    await renderMap({ route: '/map?siteId=unknown' });
     expect(getMarkerOffset('Your location')).toEqual({ x: 0, y: 0 });
   });
 });
@@ -61,87 +62,109 @@ describe('selection', () => {
     ['Details', `/site/${LORD_HOWE_SITE_ID}`],
     ['Point to site', `/arrow?siteId=${LORD_HOWE_SITE_ID}`],
   ])('"%s" opens %s', async (label, expected) => {
-    await renderApp({ route: `/map?siteId=${LORD_HOWE_SITE_ID}` });
+    await renderMap({ route: `/map?siteId=${LORD_HOWE_SITE_ID}` });
     await pressControl(label);
     expect(screen).toHavePathnameWithParams(expected);
   });
 
   test('a line joins the user to the selected site', async () => {
-    await renderApp({ route: '/map' });
+    await renderMap();
     await pressControl(NEARBY_PIN);
     expect(screen.getByTestId('selection-line')).toBeOnTheScreen();
   });
 
   test('pressing a cluster splits it', async () => {
-    await renderApp({ route: '/map' });
+    await renderMap();
     await pressControl('Group of 31 sites');
     expect(screen.queryByLabelText('Group of 31 sites')).toBeNull();
   });
 
   test('a coincident mast is selected from a list', async () => {
-    await renderApp({ route: '/map?siteId=acma-10044210' });
+    await renderMap({ route: '/map?siteId=acma-10044210' });
     await pressControl('Zoom in');
-    await pressControl('Group of 2 sites');
-    fireEvent.press(screen.getAllByRole('button', { name: /^Mungallala, / })[0]);
+    await pressControl('1 more site');
+    await pressControl(/Nominal Planning Site/);
     await pressControl('Details');
     expect(screen).toHavePathname('/site/acma-153596');
   });
 
   test('a TV choice for the map centre can be selected', async () => {
-    await renderApp({ route: '/map' });
+    await renderMap();
     await pressControl(/^TV at map centre/);
     await pressControl(/^Mount Dandenong, 21.7 km north, Strong/);
     expect(screen.getByTestId('site-callout')).toHaveTextContent(/^Mount Dandenong/);
+  });
+
+  test('selecting a TV choice keeps the centre that it applies to', async () => {
+    await renderMap();
+    await pressControl(/^TV at map centre/);
+    await pressControl(/^Mount Dandenong, 21.7 km north/);
+    expect(getMarkerOffset('Your location')).toEqual({ x: 0, y: 0 });
   });
 });
 
 describe('search', () => {
   test('a site result is selected and centred', async () => {
-    await renderApp({ route: '/map' });
+    await renderMap();
     await typeText('Search the map', 'lord howe');
     await pressControl(/^Lord Howe Island, /);
     expectLordHoweSelected();
   });
 
   test('sites that only serve a matching town are one press away', async () => {
-    await renderApp({ route: '/map' });
+    await renderMap();
     await typeText('Search the map', 'Bundaberg');
     await pressControl('Show 3 sites');
     expect(screen.getAllByTestId('site-row')).toHaveLength(3);
   });
 
+  test('a long list grows by the number of sites that its button names', async () => {
+    await renderMap();
+    await typeText('Search the map', 'broadcast site');
+    await pressControl('Show 20 more sites');
+    expect(screen.getAllByTestId('site-row')).toHaveLength(40);
+  });
+
+  test('a new query collapses the sites again', async () => {
+    await renderMap();
+    await typeText('Search the map', 'Bundaberg');
+    await pressControl('Show 3 sites');
+    await typeText('Search the map', 'Mount');
+    expect(screen.getAllByTestId('site-row')).toHaveLength(2);
+  });
+
   test('a query with no match says so', async () => {
-    await renderApp({ route: '/map' });
+    await renderMap();
     await typeText('Search the map', 'zzyzx');
     expect(screen.getByText('Nothing matches “zzyzx”')).toBeVisible();
   });
 });
 
 describe('without a position', () => {
-  const WAITING_FOR_GPS = { route: '/map', simulatorState: { position: null } };
+  const WAITING_FOR_GPS = { simulatorState: { position: null } };
 
   test('the first fix centres the map', async () => {
-    const { setSimulatorState } = await renderApp(WAITING_FOR_GPS);
+    const { setSimulatorState } = await renderMap(WAITING_FOR_GPS);
     await setSimulatorState({ position: LOCALITIES.Hobart });
     expect(screen.getByText('TV at map centre: Mount Wellington')).toBeVisible();
   });
 
   test('the first fix does not move a map that the user has moved', async () => {
-    const { setSimulatorState } = await renderApp(WAITING_FOR_GPS);
+    const { setSimulatorState } = await renderMap(WAITING_FOR_GPS);
     await pressControl('Zoom in');
     await setSimulatorState({ position: LOCALITIES.Hobart });
     expect(getMarkerOffset('Your location').y).toBeGreaterThan(100);
   });
 
   test('the recentre button explains that location is off', async () => {
-    await renderApp({ route: '/map', simulatorState: { locationPermission: 'blocked' } });
+    await renderMap({ simulatorState: { locationPermission: 'blocked' } });
     await pressControl('Centre on my location');
     expect(screen.getByText('Location off')).toBeVisible();
   });
 });
 
 test('the key names every kind of pin', async () => {
-  await renderApp({ route: '/map' });
+  await renderMap();
   await pressControl(/Key$/);
   expect(screen.getAllByText(/^(Digital TV|Digital Radio|FM|AM|Custom site)$/)).toHaveLength(5);
 });
