@@ -40,13 +40,13 @@ export function CameraPrompt({ access }: { access: CameraAccess }): ReactNode {
       icon: CameraOff,
       title: 'Camera off',
       message:
-        "Allow the camera for Cooee in your phone's settings to see sites over the view. Nothing is recorded.",
+        'Allow the camera for Cooee in your phone’s settings to see sites over the view. Nothing is recorded.',
       action: settingsAction,
     },
     unavailable: {
       icon: CameraOff,
       title: 'Camera unavailable',
-      message: "The camera didn't start. Close any other app that is using it.",
+      message: 'The camera didn’t start. Close any other app that is using it.',
       action: { label: 'Try again', onPress: requestAccess },
     },
   };

@@ -61,7 +61,7 @@ export function NoCompassNotice({ groups, onList }: NoCompassNoticeProps): React
     <Notice
       graphic={<Icon icon={Compass} size={28} color="warning" />}
       title="No compass"
-      message="This phone can't tell which way its camera faces. Use each site's bearing instead."
+      message="This phone can’t tell which way its camera faces. Use each site’s bearing instead."
       action={{
         label: `List ${siteCount}`,
         onPress: () => onList({ title: `${siteCount} in range`, sites }),

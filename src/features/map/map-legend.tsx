@@ -71,12 +71,12 @@ export function MapLegend({ isOffline }: { isOffline: boolean }): ReactNode {
               />
               <LegendEntry label={USER_DOT_LABEL} graphic={<UserDot />} />
             </Card>
-            <Hint>A site with several services takes the first pin that applies.</Hint>
+            <Hint>A site with several types shows the first one listed here.</Hint>
             <Hint icon={Hand}>Press and hold the map to add your own site.</Hint>
             {isOffline && (
               <Hint icon={WifiOff}>
-                This map needs no coverage. Its coast and roads are approximate. Made with Natural
-                Earth; towns from GeoNames (CC BY 4.0).
+                This map works without mobile coverage. Its coast and roads are approximate. Made
+                with Natural Earth; towns from GeoNames (CC BY 4.0).
               </Hint>
             )}
             {TileMap && <RendererPicker />}
