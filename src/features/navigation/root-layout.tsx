@@ -9,6 +9,7 @@ import { LocationProvider } from '../location/location-provider';
 import { AppearanceProvider } from '../preferences/appearance-provider';
 import { PreferencesProvider } from '../preferences/preferences-provider';
 import { SitesProvider } from '../sites/sites-provider';
+import { SheetQueueProvider } from '../ui/sheet-queue';
 import { ToastHost } from '../ui/toast';
 
 /** Puts the tabs under a screen that a link opens, so that Back always has a destination. */
@@ -19,7 +20,9 @@ function StoreProviders({ children }: { children: ReactNode }): ReactNode {
     <PreferencesProvider>
       <SitesProvider>
         <LocationProvider>
-          <AppearanceProvider>{children}</AppearanceProvider>
+          <AppearanceProvider>
+            <SheetQueueProvider>{children}</SheetQueueProvider>
+          </AppearanceProvider>
         </LocationProvider>
       </SitesProvider>
     </PreferencesProvider>

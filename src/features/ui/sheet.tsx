@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
+import { useIsSheetPresented } from './sheet-queue';
 import { Text } from './text';
 import { SCREEN_PADDING, useTheme } from './theme';
 
@@ -18,11 +19,16 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A modal bottom sheet. It is open for as long as it is mounted. */
+/** A modal bottom sheet. It opens on mount, or after an earlier sheet, and closes on unmount. */
 export function Sheet({ title, isFullHeight = false, onClose, children }: SheetProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const isPresented = useIsSheetPresented();
+  // iOS would otherwise restore the keyboard when the sheet closes, even over a pushed screen.
+  useEffect(() => Keyboard.dismiss(), []);
+  if (!isPresented) return null;
+
   const panelStyle = {
     marginTop: insets.top + 24,
     paddingBottom: insets.bottom,
@@ -31,6 +37,7 @@ export function Sheet({ title, isFullHeight = false, onClose, children }: SheetP
   };
   return (
     <Modal
+      aria-label={title}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -39,6 +46,8 @@ export function Sheet({ title, isFullHeight = false, onClose, children }: SheetP
     >
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard's height includes the bottom inset, which the panel already adds.
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.backdrop, { backgroundColor: colors.scrim }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { toast, Toaster } from 'sonner-native';
 import { Button, type Action } from './button';
 import { Card } from './card';
 import { Icon } from './icon';
+import { useIsAnySheetOpen } from './sheet-queue';
 import { Text } from './text';
 import { BRAND_THEME, SCREEN_PADDING, ThemeContext } from './theme';
 
@@ -20,13 +21,25 @@ const TOAST_GAP = 8;
 /** Toasts without an action share this id, so each replaces the last and none displaces an Undo. */
 const STATUS_TOAST_ID = 'status';
 
-interface ToastProps {
+interface ToastContent {
   tone: 'success' | 'error';
   message: string;
   action?: Action;
 }
 
-function Toast({ tone, message, action }: ToastProps): ReactNode {
+interface ToastProps extends ToastContent {
+  onTimeout: () => void;
+}
+
+function Toast({ tone, message, action, onTimeout }: ToastProps): ReactNode {
+  const isCoveredBySheet = useIsAnySheetOpen();
+  const durationMs = action || tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  useEffect(() => {
+    if (isCoveredBySheet) return;
+    const timer = setTimeout(onTimeout, durationMs);
+    return () => clearTimeout(timer);
+  }, [isCoveredBySheet, durationMs, onTimeout]);
+
   return (
     <ThemeContext value={BRAND_THEME}>
       <Card testID="toast" style={styles.toast}>
@@ -56,7 +69,7 @@ export function ToastHost(): ReactNode {
 }
 
 /** Shows and announces `message`. A tap anywhere on the toast dismisses it and runs `action`. */
-export function showToast({ tone, message, action }: ToastProps): void {
+export function showToast({ tone, message, action }: ToastContent): void {
   // On Android, sonner-native's tap gesture cancels the press of a button inside the toast, whereas
   // a screen reader activates only the button. Both call `handlePress`, and the first call wins.
   let wasPressed = false;
@@ -68,10 +81,16 @@ export function showToast({ tone, message, action }: ToastProps): void {
   }
 
   const toastId = toast.custom(
-    <Toast tone={tone} message={message} action={action && { ...action, onPress: handlePress }} />,
+    <Toast
+      tone={tone}
+      message={message}
+      action={action && { ...action, onPress: handlePress }}
+      onTimeout={() => toast.dismiss(toastId)}
+    />,
     {
       id: action ? undefined : STATUS_TOAST_ID,
-      duration: action || tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS,
+      // `Toast` runs its own timeout, which waits for an open sheet to close.
+      duration: Infinity,
       onPress: handlePress,
     },
   );
