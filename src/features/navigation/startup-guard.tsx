@@ -38,7 +38,7 @@ export function StartupGuard({ children }: { children: ReactNode }): ReactNode {
     return (
       <MessageScreen
         icon={DatabaseZap}
-        title="Cooee couldn't open its data"
+        title="Cooee couldn’t open its data"
         message="Nothing has been deleted. Check that your phone has free space, then try again."
         action={{ label: 'Try again', onPress: loadSites }}
       />

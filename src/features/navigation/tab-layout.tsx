@@ -5,7 +5,7 @@ import Scan from 'lucide-react-native/icons/scan';
 import Settings from 'lucide-react-native/icons/settings';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
@@ -19,6 +19,12 @@ const TABS = [
   { name: 'favourites', title: 'Favourites', icon: Star },
   { name: 'settings', title: 'Settings', icon: Settings },
 ];
+
+/** iOS ignores the `tablist` and `tab` roles, and Android throws on `tabbar`. */
+const TAB_BAR_ROLE = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { colors } = useTheme();
@@ -36,7 +42,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
     borderColor: colors.border,
   };
   return (
-    <View role="tablist" style={[styles.bar, barStyle]}>
+    // The role applies to native children, which view flattening would move out of the bar.
+    <View {...TAB_BAR_ROLE} collapsable={false} style={[styles.bar, barStyle]}>
       {TABS.map(({ name, title, icon }) => {
         const isSelected = state.routes[state.index]?.name === name;
         const color = isSelected ? 'accent' : 'textSecondary';
@@ -76,5 +83,6 @@ export function TabLayout(): ReactNode {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 4 },
-  title: { fontSize: 12 },
+  // iOS cannot shrink a fixed line height, so one rounding error would fit the text at 4 points.
+  title: { fontSize: 12, lineHeight: undefined },
 });

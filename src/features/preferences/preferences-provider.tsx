@@ -37,7 +37,7 @@ export function usePreference<Key extends keyof Preferences>(
     updatePreferences({ [key]: newValue }).catch(() => {
       showToast({
         tone: 'error',
-        message: "Couldn't save that choice. It lasts only until you close Cooee.",
+        message: 'Couldn’t save that choice. It lasts only until you close Cooee.',
       });
     });
   }
