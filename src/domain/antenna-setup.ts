@@ -15,14 +15,19 @@ export interface Channel {
 export interface AntennaSetup {
   /** Each frequency once, lowest first. */
   channels: Channel[];
-  /** The channels that decide `mounting` and `bands`. For TV, the strongest of each main network. */
+  /** The channels that decide `mounting` and `bands`. For TV, one for each main network. */
   mainChannels: Channel[];
   mounting: Mounting;
   /** Empty for radio. */
   bands: TvBand[];
   /** Services that an antenna with this `mounting` and these `bands` does not receive. */
   exceptions: Channel[];
+  /** Copies of TV services in the opposite polarisation, which are beamed at another area. */
+  alternativeChannels: Channel[];
 }
+
+/** A copy with less than this share of the main channels' power covers too little to suggest. */
+const MIN_ALTERNATIVE_POWER_RATIO = 0.1;
 
 function compareByPower(first: Transmitter, second: Transmitter): number {
   const getScoreDb = (transmitter: Transmitter): number =>
@@ -108,10 +113,24 @@ function listTvBands(channels: readonly Channel[]): TvBand[] {
   return (['VHF', 'UHF'] as const).filter((band) => presentBands.includes(band));
 }
 
-/** How to mount and tune one antenna for `transmitters`, which must all have the same type. */
-export function createAntennaSetup(transmitters: readonly Transmitter[]): AntennaSetup {
-  const channels = groupByFrequency(transmitters);
-  const services = sortByFrequency(keepFirstOfEachService(channels));
+function getPowerWatts(channel: Channel): number {
+  return channel.strongestTransmitter.powerWatts ?? 0;
+}
+
+/**
+ * How to mount and tune one antenna for `transmitters`, which must all have the same type. A network
+ * on `targetSiteId` is taken from there: a more powerful neighbour may be further from the user.
+ */
+export function createAntennaSetup(
+  transmitters: readonly Transmitter[],
+  targetSiteId?: string,
+): AntennaSetup {
+  const channelsByPower = groupByFrequency(transmitters);
+  const channels = sortByFrequency(channelsByPower);
+  const targetChannels = channelsByPower.filter((channel) =>
+    channel.transmitters.some(({ siteId }) => siteId === targetSiteId),
+  );
+  const services = sortByFrequency(keepFirstOfEachService([...targetChannels, ...channelsByPower]));
   const mainTvChannels = services.filter(isMainTvChannel);
   const mainChannels = mainTvChannels.length > 0 ? mainTvChannels : services;
   const mounting = chooseMounting(mainChannels);
@@ -119,5 +138,12 @@ export function createAntennaSetup(transmitters: readonly Transmitter[]): Antenn
   const exceptions = services.filter(
     (channel) => isCrossPolarised(channel, mounting) || isOutsideBands(channel, bands),
   );
-  return { channels: sortByFrequency(channels), mainChannels, mounting, bands, exceptions };
+  const minPowerWatts = Math.max(...mainChannels.map(getPowerWatts)) * MIN_ALTERNATIVE_POWER_RATIO;
+  const alternativeChannels = channels.filter(
+    (channel) =>
+      !services.includes(channel) &&
+      isCrossPolarised(channel, mounting) &&
+      getPowerWatts(channel) >= minPowerWatts,
+  );
+  return { channels, mainChannels, mounting, bands, exceptions, alternativeChannels };
 }

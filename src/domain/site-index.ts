@@ -75,6 +75,10 @@ function compareByName(first: IndexedSite, second: IndexedSite): number {
   return first.id < second.id ? -1 : 1;
 }
 
+export function getTransmittersOfType(site: IndexedSite, type: TransmitterType): Transmitter[] {
+  return site.transmitters.filter((transmitter) => transmitter.type === type);
+}
+
 export function getSitesAtRows({ sites }: SiteIndex, rowIndexes: readonly number[]): IndexedSite[] {
   return rowIndexes.map((rowIndex) => sites[rowIndex] as IndexedSite);
 }

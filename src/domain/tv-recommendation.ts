@@ -6,7 +6,7 @@ import {
 } from './co-location';
 import type { Coordinates } from './geodesy';
 import type { Transmitter } from './site';
-import type { IndexedSite, SiteIndex } from './site-index';
+import { getTransmittersOfType, type IndexedSite, type SiteIndex } from './site-index';
 import { listSites } from './site-list';
 import { calculateSignalScoreDb, getSignalGrade, type SignalGrade } from './tv-signal';
 
@@ -111,6 +111,17 @@ export function recommendTvSites(siteIndex: SiteIndex, origin: Coordinates): TvR
     .map(({ group }) => group);
 }
 
+/** Whether `site` carries a network of `leader` on another frequency, as a separate repeater does. */
+function repeatsNetworkOf(site: IndexedSite, leader: IndexedSite): boolean {
+  return site.transmitters.some(
+    ({ tvNetwork, frequencyValue }) =>
+      tvNetwork !== null &&
+      leader.transmitters.some(
+        (other) => other.tvNetwork === tvNetwork && other.frequencyValue !== frequencyValue,
+      ),
+  );
+}
+
 /** The TV reception from `site` and its co-located masts, or `null` if `site` carries no TV. */
 export function assessTvReception(
   siteIndex: SiteIndex,
@@ -119,13 +130,17 @@ export function assessTvReception(
 ): TvReception | null {
   if (!site.types.includes('DTV')) return null;
   if (!isBroadcastSite(site)) {
-    const transmitters = site.transmitters.filter(({ type }) => type === 'DTV');
-    return { masts: [site], transmitters, signalGrade: null };
+    return { masts: [site], transmitters: getTransmittersOfType(site, 'DTV'), signalGrade: null };
   }
 
-  const groups = origin ? groupCandidates(findCandidates(siteIndex, origin)) : [];
-  const group = groups.find(({ masts }) => masts.includes(site));
-  if (group) return group;
+  const candidates = origin ? findCandidates(siteIndex, origin) : [];
+  const ownCandidate = candidates.find((candidate) => candidate.site === site);
+  const group = groupCandidates(candidates).find(({ masts }) => masts.includes(site));
+  if (group && ownCandidate) {
+    const { signalScoreDb } = repeatsNetworkOf(site, group.site) ? ownCandidate : group;
+    const { masts, transmitters } = group;
+    return { masts, transmitters, signalGrade: getSignalGrade(signalScoreDb) };
+  }
 
   // Beyond `MAX_RANGE_KM`, or without an origin, distance alone decides co-location.
   const masts = findBroadcastSites(siteIndex, site, CO_LOCATION_RADIUS_KM);

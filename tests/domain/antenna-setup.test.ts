@@ -43,6 +43,31 @@ test('a weaker copy of a network on the other band needs no combination antenna'
   expect(setup).toMatchObject({ bands: ['UHF'], mounting: 'V', exceptions: [] });
 });
 
+test.each([
+  [30, [662.5]],
+  [0.01, []],
+])(
+  'a %d W copy of a 50 W network in the other polarisation gives alternatives %j',
+  (powerWatts, expectedFrequencies) => {
+    const setup = createAntennaSetup([
+      createTvTransmitter('ABC', 620.5, 'V', 50),
+      createTvTransmitter('ABC', 662.5, 'H', powerWatts),
+    ]);
+    expect(listFrequencies(setup.alternativeChannels)).toEqual(expectedFrequencies);
+  },
+);
+
+test('a network is taken from the target mast ahead of a more powerful neighbour', () => {
+  const transmitters = [
+    { ...createTvTransmitter('ABC', 177.5, 'H', 0.01), siteId: 'target' },
+    { ...createTvTransmitter('ABC', 536.5, 'V', 340), siteId: 'neighbour' },
+  ];
+  expect(createAntennaSetup(transmitters, 'target')).toMatchObject({
+    bands: ['VHF'],
+    mounting: 'H',
+  });
+});
+
 test('a community channel on the other band is an exception', () => {
   const setup = createAntennaSetup([
     createTvTransmitter('ABC', 226.5, 'H'),

@@ -23,7 +23,7 @@ function recommendAt(origin) {
 
 function summariseChoices(origin) {
   return recommendAt(origin).map(({ site, distanceKm, bearingDeg, signalGrade, transmitters }) => {
-    const { mounting, bands } = createAntennaSetup(transmitters);
+    const { mounting, bands } = createAntennaSetup(transmitters, site.id);
     return {
       name: site.name,
       area: site.licenceArea,
@@ -214,4 +214,12 @@ describe('assessTvReception', () => {
   test('there is no grade without a position', () => {
     expect(assessTvReception(bundledSiteIndex, wellingtonMasts[0], null).signalGrade).toBeNull();
   });
+});
+
+test('a 0.01 W repeater does not take the grade of the 340 W mast beside it', () => {
+  const repeater = bundledSiteIndex.siteById.get('acma-142086');
+  const origin = { latitude: -26.355, longitude: 152.991 };
+  const { masts, signalGrade } = assessTvReception(bundledSiteIndex, repeater, origin);
+  expect(assessTvReception(bundledSiteIndex, masts[0], origin).signalGrade).toBe('Fair');
+  expect(signalGrade).toBe('Unlikely');
 });

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChannelTiles, TvChannelTable } from './channel-list';
 import { MountingPicture } from './mounting-picture';
-import { describeException, describeMounting } from './setup-text';
+import { describeAlternative, describeException, describeMounting } from './setup-text';
 import { createAntennaSetup, type AntennaSetup } from '../../domain/antenna-setup';
 import type { TransmitterType } from '../../domain/site';
-import type { IndexedSite } from '../../domain/site-index';
+import { getTransmittersOfType, type IndexedSite } from '../../domain/site-index';
 import { isInBandLink, type TvReception } from '../../domain/tv-recommendation';
 import { GradeFooter } from '../sites/signal-grade-label';
 import { IN_BAND_LINK_WARNING } from '../sites/site-labels';
@@ -50,9 +50,9 @@ function Exceptions({ setup }: { setup: AntennaSetup }): ReactNode {
   ));
 }
 
-function TvSetupCard({ reception }: { reception: TvReception }): ReactNode {
+function TvSetupCard({ siteId, reception }: { siteId: string; reception: TvReception }): ReactNode {
   const [isTableShown, setIsTableShown] = useState(false);
-  const setup = createAntennaSetup(reception.transmitters);
+  const setup = createAntennaSetup(reception.transmitters, siteId);
   const hasOtherChannels = setup.channels.length > setup.mainChannels.length;
   const showTableLabel = hasOtherChannels ? `All ${setup.channels.length} channels` : 'Frequencies';
   return (
@@ -64,6 +64,9 @@ function TvSetupCard({ reception }: { reception: TvReception }): ReactNode {
         <MountingSummary type="DTV" setup={setup} />
         {setup.bands.length > 1 && (
           <Hint color="warning">VHF + UHF: use a combination antenna</Hint>
+        )}
+        {setup.alternativeChannels.length > 0 && (
+          <Hint color="warning">{describeAlternative(setup)}</Hint>
         )}
         {isTableShown ? (
           <TvChannelTable channels={setup.channels} />
@@ -96,10 +99,9 @@ interface SetupCardProps {
 
 export function SetupCard({ site, type }: SetupCardProps): ReactNode {
   const tvReception = useTvReception(site);
-  if (type === 'DTV' && tvReception) return <TvSetupCard reception={tvReception} />;
-  const setup = createAntennaSetup(
-    site.transmitters.filter((transmitter) => transmitter.type === type),
-  );
+  if (type === 'DTV' && tvReception)
+    return <TvSetupCard siteId={site.id} reception={tvReception} />;
+  const setup = createAntennaSetup(getTransmittersOfType(site, type));
   return (
     <Card style={styles.content}>
       <MountingSummary type={type} setup={setup} />
@@ -113,5 +115,5 @@ const styles = StyleSheet.create({
   content: { gap: 8, paddingHorizontal: 16, paddingVertical: 12 },
   aboveFooter: { paddingBottom: 0 },
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
-  summaryText: { flexGrow: 1, flexBasis: 170 },
+  summaryText: { flexGrow: 1, flexBasis: 165 },
 });

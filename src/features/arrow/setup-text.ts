@@ -48,3 +48,12 @@ export function describeException(channel: Channel, { mounting, bands }: Antenna
   const tuning = formatChannel(transmitter) ?? formatFrequency(transmitter);
   return `${getTransmitterName(transmitter)} (${tuning}) is ${formatList(differences)}`;
 }
+
+/** "No signal? Try horizontal, on RF 47 and 48" */
+export function describeAlternative({ alternativeChannels }: AntennaSetup): string {
+  const polarisation = MOUNTING_LABELS[chooseMounting(alternativeChannels)].toLowerCase();
+  const channelNumbers = alternativeChannels.flatMap(
+    ({ strongestTransmitter }) => strongestTransmitter.channel ?? [],
+  );
+  return `No signal? Try ${polarisation}, on RF ${formatList(channelNumbers)}`;
+}

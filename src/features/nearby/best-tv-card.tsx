@@ -9,6 +9,7 @@ import { createAntennaSetup } from '../../domain/antenna-setup';
 import { formatBearing, formatCount, formatDistance, joinDetails } from '../../domain/format';
 import type { Position } from '../../domain/location';
 import type { TvRecommendation } from '../../domain/tv-recommendation';
+import { LicenceWarning } from '../sites/licence-warning';
 import { GradeFooter } from '../sites/signal-grade-label';
 import { describeOffset, summariseSetup } from '../sites/site-labels';
 import { openArrow } from '../sites/site-routes';
@@ -30,7 +31,7 @@ interface FirstChoiceProps {
 function FirstChoice({ recommendation, position, isNearestSite }: FirstChoiceProps): ReactNode {
   const { site, distanceKm, bearingDeg, transmitters } = recommendation;
   const caption = joinDetails(isNearestSite && 'Nearest site', 'Best for TV');
-  const setupSummary = summariseSetup(createAntennaSetup(transmitters));
+  const setupSummary = summariseSetup(createAntennaSetup(transmitters, site.id));
   return (
     <Touchable
       label={`${caption}: ${site.name}, ${describeOffset(position, site)}, ${setupSummary}`}
@@ -46,6 +47,7 @@ function FirstChoice({ recommendation, position, isNearestSite }: FirstChoicePro
         <Text variant="detail" color="textSecondary">
           {joinDetails(formatDistance(distanceKm), formatBearing(bearingDeg), setupSummary)}
         </Text>
+        <LicenceWarning transmitters={transmitters} />
       </View>
     </Touchable>
   );

@@ -18,11 +18,12 @@ export function TvReceptionCard({ site }: { site: IndexedSite }): ReactNode {
   if (reception?.transmitters.every(isInBandLink))
     return <Hint color="warning">{IN_BAND_LINK_WARNING}</Hint>;
   if (!reception?.signalGrade) return null;
+  const setup = createAntennaSetup(reception.transmitters, site.id);
   return (
     <Section title="TV signal where you are">
       <Card style={styles.card}>
         <SignalGradeLabel signalGrade={reception.signalGrade} />
-        <Text variant="label">{summariseSetup(createAntennaSetup(reception.transmitters))}</Text>
+        <Text variant="label">{summariseSetup(setup)}</Text>
       </Card>
     </Section>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DistanceRow } from './distance-row';
+import { LicenceWarning } from './licence-warning';
 import { SignalGradeLabel } from './signal-grade-label';
 import { describeOffset, getTransmitterName, summariseSetup } from './site-labels';
 import { createAntennaSetup } from '../../domain/antenna-setup';
@@ -18,7 +19,7 @@ interface TvChoiceRowProps {
 
 export function TvChoiceRow({ recommendation, origin, onPress }: TvChoiceRowProps): ReactNode {
   const { site, signalGrade, transmitters } = recommendation;
-  const setup = createAntennaSetup(transmitters);
+  const setup = createAntennaSetup(transmitters, site.id);
   const networks = setup.mainChannels
     .map((channel) => getTransmitterName(channel.strongestTransmitter))
     .join(', ');
@@ -34,6 +35,7 @@ export function TvChoiceRow({ recommendation, origin, onPress }: TvChoiceRowProp
         <Text variant="detail" color="textSecondary">
           {summariseSetup(setup)}
         </Text>
+        <LicenceWarning transmitters={transmitters} />
         <View style={styles.grade}>
           <SignalGradeLabel signalGrade={signalGrade} />
         </View>

@@ -4,6 +4,7 @@ import { LOCALITIES } from '../../../dev/localities';
 import { pressControl, renderApp } from '../../support/render-app';
 
 const QUEENSTOWN = { latitude: -42.08, longitude: 145.555 };
+const COOLUM_HOLIDAY_PARK = { latitude: -26.52774, longitude: 153.09089 };
 const LIGHTNING_RIDGE = { latitude: -29.427, longitude: 147.979 };
 
 async function openBestTvSite(position) {
@@ -28,6 +29,16 @@ test.each([
 ])('the card says "%s"', async (expectedText, position) => {
   await openBestTvSite(position);
   expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+test('a second set of channels in the other polarisation is named', async () => {
+  await renderApp({ route: '/arrow?siteId=acma-11345' });
+  expect(screen.getByText('No signal? Try horizontal, on RF 47, 48, 49, 50 and 51')).toBeVisible();
+});
+
+test("a caravan park's repeater keeps its own set-up beside a more powerful mast", async () => {
+  await openBestTvSite(COOLUM_HOLIDAY_PARK);
+  expect(screen.getByText('Horizontal · VHF')).toBeVisible();
 });
 
 test('co-located masts share one channel list', async () => {

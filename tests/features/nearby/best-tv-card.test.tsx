@@ -3,6 +3,8 @@ import { screen } from 'expo-router/testing-library';
 import { LOCALITIES } from '../../../dev/localities';
 import { pressControl, renderApp, typeText } from '../../support/render-app';
 
+const QUILPIE = { latitude: -26.613, longitude: 144.269 };
+
 function renderAt(position) {
   return renderApp({ simulatorState: { position } });
 }
@@ -29,6 +31,17 @@ test('one card has both labels when the nearest site is the best', async () => {
 test('the card says where a missing network comes from', async () => {
   await renderAt(LOCALITIES.Winton);
   expect(screen.getByText('No ABC here: it comes from 16.6 km north')).toBeVisible();
+});
+
+test('the card says when every licence of the choice has ended', async () => {
+  await renderAt(QUILPIE);
+  expect(screen.getByRole('button', { name: /Best for TV/ })).toHaveTextContent(/Licence ended/);
+});
+
+test('the list of choices says when every licence of one has ended', async () => {
+  await renderAt(QUILPIE);
+  await pressControl(/other choice/);
+  expect(screen.getAllByRole('button', { name: /estimate/ })[0]).toHaveTextContent(/Licence ended/);
 });
 
 test('with no choice the card names VAST', async () => {
