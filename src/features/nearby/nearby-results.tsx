@@ -7,6 +7,7 @@ import { NearbyEmptyState } from './nearby-empty-state';
 import { NearbyHeader } from './nearby-header';
 import { useNearbyList } from './use-nearby-list';
 import type { IndexedSite } from '../../domain/site-index';
+import { findMatchedType } from '../../domain/site-search';
 import { FavouriteButton } from '../sites/favourite-button';
 import { openSiteDetail } from '../sites/site-routes';
 import { SiteRow } from '../sites/site-row';
@@ -42,7 +43,7 @@ export const NearbyResults = memo(function NearbyResults({ query }: { query: str
             origin={list.filters.origin}
             query={query}
             accessory={<FavouriteButton site={site} />}
-            onPress={() => openSiteDetail(site.id)}
+            onPress={() => openSiteDetail(site.id, findMatchedType(site, query))}
           />
         </CardSegment>
       )}

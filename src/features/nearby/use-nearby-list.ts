@@ -23,6 +23,7 @@ export function useNearbyList(query: string): NearbyList {
   const filterKey = JSON.stringify([query, types, radiusKm]);
   const [unfilteredKey, setUnfilteredKey] = useState<string | null>(null);
   const isUnfiltered = unfilteredKey === filterKey;
+  if (unfilteredKey !== null && !isUnfiltered) setUnfilteredKey(null);
 
   const filters = useMemo(
     () =>

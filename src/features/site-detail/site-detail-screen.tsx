@@ -26,9 +26,10 @@ import { Text } from '../ui/text';
 import { ValueRow } from '../ui/value-row';
 
 export function SiteDetailScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const site = useSite(id);
+  const params = useLocalSearchParams<{ id: string; type?: string }>();
+  const site = useSite(params.id);
   if (!site) return <MissingSiteScreen />;
+  const requestedType = site.types.find((type) => type === params.type);
   return (
     <ScrollScreen header={<StackHeader action={<FavouriteButton site={site} />} />}>
       <View accessible role="heading" style={styles.title}>
@@ -45,7 +46,11 @@ export function SiteDetailScreen(): ReactNode {
           label="Show on map"
           onPress={() => showSiteOnMap(site.id)}
         />
-        <Button icon={Navigation} label="Point to site" onPress={() => openArrow(site.id)} />
+        <Button
+          icon={Navigation}
+          label="Point to site"
+          onPress={() => openArrow(site.id, requestedType)}
+        />
       </ButtonRow>
       {site.source === 'custom' && <CustomSiteActions site={site} />}
       <RowCard>
@@ -53,7 +58,7 @@ export function SiteDetailScreen(): ReactNode {
         <ValueRow label="Coordinates" value={formatCoordinates(site)} />
       </RowCard>
       <TvReceptionCard site={site} />
-      <TransmitterSections site={site} />
+      <TransmitterSections site={site} firstType={requestedType} />
       <NeighbouringMasts site={site} />
     </ScrollScreen>
   );

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { formatPower } from './transmitter-fields';
 import { formatFrequency, joinDetails } from '../../domain/format';
 import { describeLicencePurpose } from '../../domain/regulator-codes';
-import type { Transmitter } from '../../domain/site';
-import type { IndexedSite } from '../../domain/site-index';
+import type { Transmitter, TransmitterType } from '../../domain/site';
+import { getTransmittersOfType, type IndexedSite } from '../../domain/site-index';
 import { isInBandLink } from '../../domain/tv-recommendation';
 import { LicenceWarning, useLicenceWarning } from '../sites/licence-warning';
 import { formatChannel, getTransmitterName, POLARISATION_LABELS } from '../sites/site-labels';
@@ -54,13 +54,19 @@ function TransmitterRow({ transmitter }: { transmitter: Transmitter }): ReactNod
   );
 }
 
+interface TransmitterSectionsProps {
+  site: IndexedSite;
+  /** One of `site.types`, to list ahead of the others. */
+  firstType?: TransmitterType;
+}
+
 /** The site's transmitters by type, lowest frequency first. */
-export function TransmitterSections({ site }: { site: IndexedSite }): ReactNode {
-  return site.types.map((type) => (
+export function TransmitterSections({ site, firstType }: TransmitterSectionsProps): ReactNode {
+  const types = firstType ? [...new Set([firstType, ...site.types])] : site.types;
+  return types.map((type) => (
     <Section key={type} title={TYPE_LABELS[type]}>
       <RowCard>
-        {site.transmitters
-          .filter((transmitter) => transmitter.type === type)
+        {getTransmittersOfType(site, type)
           .sort((first, second) => first.frequencyValue - second.frequencyValue)
           .map((transmitter) => (
             <TransmitterRow key={transmitter.id} transmitter={transmitter} />

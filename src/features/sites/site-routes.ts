@@ -9,8 +9,9 @@ export function openArrow(siteId: string, type?: TransmitterType): void {
   router.navigate({ pathname: '/arrow', params: { siteId, type } });
 }
 
-export function openSiteDetail(siteId: string): void {
-  router.navigate({ pathname: '/site/[id]', params: { id: siteId } });
+/** `type` is listed first, and is the one that "Point to site" opens. */
+export function openSiteDetail(siteId: string, type?: TransmitterType): void {
+  router.navigate({ pathname: '/site/[id]', params: { id: siteId, type } });
 }
 
 export function openTransmitterDetail({ id, siteId }: Transmitter): void {

@@ -28,7 +28,7 @@ export function NoSearchMatches({ query }: { query: string }): ReactNode {
     <EmptyState
       icon={SearchX}
       title={`Nothing matches “${query}”`}
-      message="Try a town, a mountain, a call sign such as 2JJJ, or a frequency such as 105.7."
+      message="Try a town, a mountain, a call sign (2JJJ), a frequency (105.7) or a TV channel (RF 12)."
     />
   );
 }

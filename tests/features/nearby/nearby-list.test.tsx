@@ -31,6 +31,22 @@ describe('search', () => {
     expect(screen.getByRole('radio', { name: 'FM' })).toBeChecked();
   });
 
+  test('a row opens Site Detail with the type that matched first', async () => {
+    await renderApp(IN_SYDNEY);
+    await typeText('Search sites', '105.7');
+    await pressControl(/^Gore Hill, /);
+    const headings = screen.getAllByRole('heading').map((heading) => heading.props.children);
+    expect(headings.filter((text) => /^(FM|Digital TV)$/.test(text))).toEqual(['FM', 'Digital TV']);
+  });
+
+  test('a row leads to Arrow on the type that matched', async () => {
+    await renderApp(IN_SYDNEY);
+    await typeText('Search sites', '105.7');
+    await pressControl(/^Gore Hill, /);
+    await pressControl('Point to site');
+    expect(screen.getByRole('radio', { name: 'FM' })).toBeChecked();
+  });
+
   test('matches outside the radius are one tap away', async () => {
     await renderApp(IN_SYDNEY);
     await typeText('Search sites', 'mt coottha');
@@ -44,6 +60,15 @@ describe('search', () => {
     await pressControl('Show 5 matches');
     await pressControl('Clear search');
     expect(screen.getByText('74 sites within 100 km')).toBeVisible();
+  });
+
+  test('repeating a search applies the radius again', async () => {
+    await renderApp(IN_SYDNEY);
+    await typeText('Search sites', '105.7');
+    await pressControl(/more outside your filters$/);
+    await pressControl('Clear search');
+    await typeText('Search sites', '105.7');
+    expect(screen.getByText('1 match within 100 km')).toBeVisible();
   });
 
   test('a query with no match says so', async () => {
