@@ -85,7 +85,7 @@ export function ArrowGuidance({
         <BearingReadout destination={site} />
         <Hint style={styles.steelHint}>Stand a few steps from the mast or van</Hint>
       </View>
-      <GuidanceNotices site={site} guidance={guidance} />
+      <GuidanceNotices site={site} type={type} guidance={guidance} />
       {site.types.length > 1 && (
         <SegmentedControl
           label="Antenna type"
@@ -101,7 +101,7 @@ export function ArrowGuidance({
           site={site}
           origin={null}
           accessory={<FavouriteButton site={site} />}
-          onPress={() => openSiteDetail(site.id)}
+          onPress={() => openSiteDetail(site.id, type)}
         />
       </Card>
     </ScrollScreen>

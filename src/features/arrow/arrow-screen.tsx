@@ -54,6 +54,8 @@ export function ArrowScreen(): ReactNode {
     <HeadingProvider axis="forward">
       {target ? (
         <ArrowGuidance
+          // A new site starts off target, and at the top of the screen.
+          key={target.site.id}
           {...target}
           onSelectType={(type) => router.setParams({ type })}
           onOpenPicker={() => setIsPickerOpen(true)}

@@ -13,7 +13,8 @@ import { useTheme } from '../ui/theme';
 export const DIAL_VIEW_BOX = '-100 -100 200 200';
 
 const CARDINAL_LETTERS = ['N', 'E', 'S', 'W'];
-const LETTER_RADIUS_RATIO = 0.38;
+/** From the rim to a letter's centre, in points. It clears the ticks and the target dot. */
+const LETTER_INSET = 32;
 const TICK_OUTER_RADIUS = 96;
 
 function createTickPath(stepDeg: number, innerRadius: number): string {
@@ -48,7 +49,7 @@ function CardinalLetter({ letter, bearingDeg, radius }: CardinalLetterProps): Re
     };
   });
   return (
-    <Animated.View style={[styles.letter, orbitStyle]}>
+    <Animated.View aria-hidden style={[styles.letter, orbitStyle]}>
       <Text
         variant="bodyStrong"
         color={bearingDeg === 0 ? 'text' : 'textSecondary'}
@@ -81,7 +82,7 @@ export function CompassRose({ size }: { size: number }): ReactNode {
           key={letter}
           letter={letter}
           bearingDeg={index * 90}
-          radius={size * LETTER_RADIUS_RATIO}
+          radius={size / 2 - LETTER_INSET}
         />
       ))}
     </>

@@ -16,13 +16,16 @@ import { useTheme, type ColorToken } from '../ui/theme';
 const MAX_WIDTH_RATIO = 0.78;
 const MAX_HEIGHT_RATIO = 0.36;
 const ARROW_SIZE_RATIO = 0.64;
+/** From the rim to the arrow's tip, in points. It clears the cardinal letters. */
+const MIN_ARROW_INSET = 44;
 
 function TargetPointer({ size, color }: { size: number; color: ColorToken }): ReactNode {
   const { colors } = useTheme();
+  const arrowSize = Math.min(size * ARROW_SIZE_RATIO, size - 2 * MIN_ARROW_INSET);
   return (
     <>
       <View style={[styles.targetDot, { backgroundColor: colors[color] }]} />
-      <ArrowGlyph size={size * ARROW_SIZE_RATIO} color={color} />
+      <ArrowGlyph size={arrowSize} color={color} />
     </>
   );
 }
@@ -33,7 +36,7 @@ function BearingLine({ size }: { size: number }): ReactNode {
   return (
     <Svg width={size} height={size} viewBox={DIAL_VIEW_BOX}>
       <Path
-        d="M0 -10V-64"
+        d="M0 -10V-58"
         stroke={colors.accent}
         strokeWidth={2.5}
         strokeDasharray="1 6"

@@ -9,7 +9,7 @@ import { GuidanceHeadline } from './guidance-headline';
 import { OnTargetSwitch } from './on-target-switch';
 import type { Guidance } from './use-guidance';
 import { useWakeLock } from './use-wake-lock';
-import { formatDistance } from '../../domain/format';
+import { formatDistance, joinDetails } from '../../domain/format';
 import { ArrowGlyph, BearingRotation } from '../heading/bearing-arrow';
 import { CalibrationNotice } from '../heading/calibration-notice';
 import { IconButton } from '../ui/icon-button';
@@ -32,6 +32,7 @@ export function ExpandedArrow({ guidance, isOnTarget, onCollapse }: ExpandedArro
   const restartWakeLock = useWakeLock(WAKE_LOCK_TIMEOUT_MS);
   // Android back and the iOS back gesture collapse the arrow rather than leave the screen.
   usePreventRemove(true, onCollapse);
+  const distanceText = guidance.mode === 'no-position' ? null : formatDistance(guidance.distanceKm);
 
   return (
     <Screen>
@@ -41,7 +42,11 @@ export function ExpandedArrow({ guidance, isOnTarget, onCollapse }: ExpandedArro
         onPress={onCollapse}
         style={styles.collapseButton}
       />
-      <Touchable label="Keep the screen on" onPress={restartWakeLock} style={styles.content}>
+      <Touchable
+        label={joinDetails(distanceText, 'Keep the screen on')}
+        onPress={restartWakeLock}
+        style={styles.content}
+      >
         <GuidanceHeadline guidance={guidance} isOnTarget={isOnTarget} isTurnTextHidden />
         {guidance.mode === 'live' ? (
           <BearingRotation
@@ -58,9 +63,9 @@ export function ExpandedArrow({ guidance, isOnTarget, onCollapse }: ExpandedArro
         ) : (
           <Dial guidance={guidance} isOnTarget={isOnTarget} />
         )}
-        {guidance.mode !== 'no-position' && (
+        {distanceText !== null && (
           <Text variant="display" isCentred>
-            {formatDistance(guidance.distanceKm)}
+            {distanceText}
           </Text>
         )}
         <CalibrationNotice />

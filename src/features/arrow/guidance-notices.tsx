@@ -4,24 +4,28 @@ import Locate from 'lucide-react-native/icons/locate';
 import type { ReactNode } from 'react';
 
 import type { Guidance } from './use-guidance';
-import { formatNumber } from '../../domain/format';
-import type { IndexedSite } from '../../domain/site-index';
+import { formatDistance } from '../../domain/format';
+import type { TransmitterType } from '../../domain/site';
+import { getTransmittersOfType, type IndexedSite } from '../../domain/site-index';
+import { useDependencies } from '../dependencies/dependencies-context';
 import { CalibrationNotice } from '../heading/calibration-notice';
 import { useCompassStatus } from '../heading/heading-provider';
 import { LocationNotice } from '../location/location-notice';
 import { usePosition } from '../location/location-provider';
 import { useLicenceWarning } from '../sites/licence-warning';
+import { TYPE_LABELS } from '../sites/type-labels';
+import type { Action } from '../ui/button';
 import { Icon, type IconProps } from '../ui/icon';
 import { Notice } from '../ui/notice';
 
 /** GPS in the open is far better than this; approximate permission gives 1 km or worse. */
 const MAX_PRECISE_ACCURACY_M = 100;
-const PRECISE_LOCATION_ADVICE =
-  "Step into the open, and allow precise location for Cooee in your phone's settings.";
+const PRECISE_LOCATION_ADVICE = 'Step into the open, and allow precise location for Cooee.';
 
 interface WarningProps extends Pick<IconProps, 'icon'> {
   title: string;
   message: string;
+  action?: Action;
 }
 
 function Warning({ icon, ...props }: WarningProps): ReactNode {
@@ -29,12 +33,20 @@ function Warning({ icon, ...props }: WarningProps): ReactNode {
 }
 
 function AccuracyWarning({ guidance }: { guidance: Guidance }): ReactNode {
+  const { systemSettings } = useDependencies();
   const accuracyM = usePosition()?.accuracyM ?? 0;
   if (guidance.mode === 'no-position') return null;
   if (guidance.mode !== 'too-close' && !guidance.isApproximate) return null;
   if (accuracyM > MAX_PRECISE_ACCURACY_M) {
-    const message = `Your position could be out by ${formatNumber(Math.round(accuracyM))} m. ${PRECISE_LOCATION_ADVICE}`;
-    return <Warning icon={Locate} title="Approximate location" message={message} />;
+    const message = `Your position could be out by ${formatDistance(accuracyM / 1000)}. ${PRECISE_LOCATION_ADVICE}`;
+    return (
+      <Warning
+        icon={Locate}
+        title="Approximate location"
+        message={message}
+        action={{ label: 'Open settings', onPress: () => systemSettings.openAppSettings() }}
+      />
+    );
   }
   return (
     <Warning
@@ -47,13 +59,14 @@ function AccuracyWarning({ guidance }: { guidance: Guidance }): ReactNode {
 
 interface GuidanceNoticesProps {
   site: IndexedSite;
+  type: TransmitterType;
   guidance: Guidance;
 }
 
 /** Every reason to doubt the dial. Usually there is none. */
-export function GuidanceNotices({ site, guidance }: GuidanceNoticesProps): ReactNode {
+export function GuidanceNotices({ site, type, guidance }: GuidanceNoticesProps): ReactNode {
   const { requiresFlatPose } = useCompassStatus();
-  const licenceWarning = useLicenceWarning(site.transmitters);
+  const licenceWarning = useLicenceWarning(getTransmittersOfType(site, type));
   return (
     <>
       <LocationNotice />
@@ -74,7 +87,11 @@ export function GuidanceNotices({ site, guidance }: GuidanceNoticesProps): React
         />
       )}
       {licenceWarning !== null && (
-        <Warning icon={CalendarX} title={licenceWarning} message="This site may not be on air." />
+        <Warning
+          icon={CalendarX}
+          title={licenceWarning}
+          message={`${TYPE_LABELS[type]} from this site may not be on air.`}
+        />
       )}
     </>
   );

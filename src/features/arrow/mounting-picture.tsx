@@ -6,26 +6,27 @@ import type { Mounting } from '../../domain/antenna-setup';
 import type { TransmitterType } from '../../domain/site';
 import { useTheme } from '../ui/theme';
 
-/** An antenna on a mast and a roof. The rods are a separate path, drawn in the accent colour. */
+/** An antenna on a mast above a house. The rods are a separate path, drawn in the accent colour. */
 const ANTENNA_DRAWINGS = {
   H: {
     label: 'An antenna with its rods lying flat',
-    framePath: 'M30 40L56 8M42 26V58',
-    rodsPath: 'M6 40H54M17 30.5H58M28 22H61M37 14.5H64M46 8H66',
+    framePath: 'M25 33L59 9M42 21V50',
+    rodsPath: 'M3 33H47M19 24H57M33 16H65M46 9H72',
   },
   V: {
     label: 'An antenna with its rods standing upright',
-    framePath: 'M12 27H72M42 27V58',
-    rodsPath: 'M12 4V50M24 8V46M36 11V43M48 13V41M60 15V39M72 17V37',
+    framePath: 'M12 24H72M42 24V50',
+    rodsPath: 'M12 3V45M32 6V42M52 9V39M72 12V36',
   },
 };
 
-const ROOF_PATH = 'M18 69L42 58L66 69';
+/** A house on the ground, which shows which way is flat. */
+const HOUSE_PATH = 'M23 60L42 50L61 60M28 58V70M56 58V70M42 64V70M10 70H74';
 
 function Picture({ label, children }: { label: string; children: ReactNode }): ReactNode {
   return (
     <View accessible role="img" aria-label={label}>
-      <Svg width={74} height={64} viewBox="0 0 84 72">
+      <Svg width={77} height={66} viewBox="0 0 84 72">
         <G fill="none" strokeLinecap="round" strokeLinejoin="round" strokeWidth={2.5}>
           {children}
         </G>
@@ -39,7 +40,7 @@ function AntennaPicture({ polarisation }: { polarisation: 'H' | 'V' }): ReactNod
   const { label, framePath, rodsPath } = ANTENNA_DRAWINGS[polarisation];
   return (
     <Picture label={label}>
-      <Path d={ROOF_PATH + framePath} stroke={colors.textSecondary} />
+      <Path d={HOUSE_PATH + framePath} stroke={colors.textSecondary} />
       <Path d={rodsPath} stroke={colors.accent} strokeWidth={3.5} />
     </Picture>
   );

@@ -65,6 +65,8 @@ export function SitePicker({ onSelect, onClose }: SitePickerProps): ReactNode {
         data={items}
         renderItem={renderItem}
         keyExtractor={(item) => `${item.sectionTitle}/${item.site.id}`}
+        // FlashList would otherwise scroll past the TV choices that the first GPS fix inserts.
+        maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}

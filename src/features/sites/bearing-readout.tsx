@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatBearing, formatDegrees, formatDistance } from '../../domain/format';
 import { calculateBearingDeg, calculateDistanceKm, type Coordinates } from '../../domain/geodesy';
@@ -7,10 +7,14 @@ import { useDeclinationDeg } from '../heading/use-declination';
 import { usePosition } from '../location/location-provider';
 import { Text } from '../ui/text';
 
+/** A narrower window cannot fit "122.8 km", "282° WNW" and "272°" on one line as titles. */
+const MIN_TITLE_WINDOW_WIDTH = 360;
+
 function Measurement({ label, value }: { label: string; value: string }): ReactNode {
+  const { width } = useWindowDimensions();
   return (
     <View accessible aria-label={`${label}: ${value}`} style={styles.measurement}>
-      <Text variant="title">{value}</Text>
+      <Text variant={width < MIN_TITLE_WINDOW_WIDTH ? 'heading' : 'title'}>{value}</Text>
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
@@ -38,5 +42,5 @@ export function BearingReadout({ destination }: { destination: Coordinates }): R
 
 const styles = StyleSheet.create({
   readout: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  measurement: { flexGrow: 1, minWidth: 80, alignItems: 'center' },
+  measurement: { flexGrow: 1, minWidth: 64, alignItems: 'center' },
 });

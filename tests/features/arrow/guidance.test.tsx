@@ -85,6 +85,12 @@ describe('states', () => {
     expect(screen.queryByTestId('guidance-arrow')).toBeNull();
   });
 
+  test('an approximate location offers the system settings', async () => {
+    const { simulator } = await openBestTvSite({ positionAccuracyM: 2000 });
+    await pressControl('Open settings');
+    expect(simulator.getState().settingsOpenCount).toBe(1);
+  });
+
   test('with no compass the dial is north-up', async () => {
     await openBestTvSite({ compass: 'absent' });
     await advanceTime(4000);
@@ -104,6 +110,11 @@ describe('states', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/^Licence ended/);
   });
 
+  test('ended TV licences are reported although the site has a current FM licence', async () => {
+    await renderApp({ route: '/arrow?siteId=acma-153597&type=DTV' });
+    expect(screen.getByText('Digital TV from this site may not be on air.')).toBeVisible();
+  });
+
   test('the target defaults to the nearest site', async () => {
     await renderApp({ route: '/arrow' });
     expect(screen.getByRole('button', { name: 'Narre Warren, change site' })).toBeVisible();
@@ -120,9 +131,14 @@ describe('expanded mode', () => {
   test('a tap restarts the wake lock timeout', async () => {
     const { simulator } = await expandArrow();
     await advanceTime(10_000);
-    await pressControl('Keep the screen on');
+    await pressControl(/Keep the screen on$/);
     await advanceTime(115_000);
     expect(simulator.getState().isWakeLockHeld).toBe(true);
+  });
+
+  test('a screen reader gets the distance', async () => {
+    await expandArrow();
+    expect(screen.getByLabelText(/^21.7 km/)).toBeVisible();
   });
 
   test('exiting releases the wake lock', async () => {

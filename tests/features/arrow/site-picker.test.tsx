@@ -29,3 +29,12 @@ test('search reaches a site outside the radius', async () => {
   await pressControl(/^Mount Lofty/);
   expect(screen).toHaveSearchParams({ siteId: 'acma-23139', type: 'FM' });
 });
+
+test('"On target" does not carry over to a site 7° away', async () => {
+  await renderApp({ simulatorState: { trueHeadingDeg: 4 } });
+  await pressControl(/^Best for TV/);
+  expect(screen.getByText('On target')).toBeVisible();
+  await pressControl(/change site$/);
+  await pressControl(/^Selby, .*Fair estimate/);
+  expect(screen.getByText('Turn right 7°')).toBeVisible();
+});
