@@ -39,6 +39,8 @@ const apisMissingFromHermes = [
   { object: 'Intl', property: 'RelativeTimeFormat' },
   { object: 'Intl', property: 'ListFormat' },
   { object: 'Intl', property: 'Segmenter' },
+  { object: 'Intl', property: 'DisplayNames' },
+  { object: 'Intl', property: 'Locale' },
 ].map((api) => ({ ...api, message: 'Hermes does not implement this API.' }));
 
 module.exports = defineConfig([
@@ -72,7 +74,15 @@ module.exports = defineConfig([
   {
     files: ['index.tsx', 'app/**', 'src/**'],
     rules: {
-      'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'localStorage'],
+      'no-restricted-globals': [
+        'error',
+        '__DEV__',
+        'window',
+        'document',
+        'localStorage',
+        'crypto',
+        'Buffer',
+      ],
       'no-restricted-properties': [
         'error',
         ...apisMissingFromHermes,
@@ -84,6 +94,11 @@ module.exports = defineConfig([
           selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
           message: 'Production code has no browser branch: the dev entry point injects fakes.',
         },
+        {
+          selector:
+            "MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!='Object'][property.name!='next']",
+          message: 'Hermes has no iterator helpers: spread the iterator into an array first.',
+        },
       ],
     },
   },
@@ -92,7 +107,7 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ regex: '^(react|expo)', message: 'The domain is pure TypeScript.' }] },
+        { patterns: [{ regex: '^@?(react|expo)', message: 'The domain is pure TypeScript.' }] },
       ],
     },
   },
