@@ -26,6 +26,10 @@ import { ScrollScreen } from '../ui/screen';
 import { SegmentedControl } from '../ui/segmented-control';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
+import { useIsTextLarge } from '../ui/use-is-text-large';
+
+/** Keeps the site's name smaller than the turn instruction below it. */
+const MAX_TITLE_FONT_SCALE = 1.4;
 
 interface ArrowGuidanceProps {
   site: IndexedSite;
@@ -43,6 +47,7 @@ export function ArrowGuidance({
   const guidance = useGuidance(site);
   const isOnTarget = useSharedValue(false);
   const [isExpanded, setIsExpanded] = useState(false);
+  const isTextLarge = useIsTextLarge();
 
   if (isExpanded) {
     return (
@@ -53,6 +58,7 @@ export function ArrowGuidance({
       />
     );
   }
+  const notices = <GuidanceNotices site={site} type={type} guidance={guidance} />;
   return (
     <ScrollScreen
       header={
@@ -71,7 +77,12 @@ export function ArrowGuidance({
             onPress={onOpenPicker}
             style={styles.pickerButton}
           >
-            <Text variant="heading" numberOfLines={2} isCentred>
+            <Text
+              variant="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+              isCentred
+            >
               {site.name}
             </Text>
             <Icon icon={ChevronDown} size={18} />
@@ -82,10 +93,12 @@ export function ArrowGuidance({
       <View style={styles.instrument}>
         <GuidanceHeadline guidance={guidance} isOnTarget={isOnTarget} />
         <Dial guidance={guidance} isOnTarget={isOnTarget} />
+        {/* Large text would push a warning below the readout off the screen. */}
+        {isTextLarge && notices}
         <BearingReadout destination={site} />
         <Hint style={styles.steelHint}>Stand a few steps from the mast or van</Hint>
       </View>
-      <GuidanceNotices site={site} type={type} guidance={guidance} />
+      {!isTextLarge && notices}
       {site.types.length > 1 && (
         <SegmentedControl
           label="Antenna type"

@@ -8,6 +8,7 @@ import { LicenceWarning } from '../sites/licence-warning';
 import { formatChannel, getTransmitterName, MOUNTING_LABELS } from '../sites/site-labels';
 import { Text } from '../ui/text';
 import { useTheme } from '../ui/theme';
+import { useIsTextLarge } from '../ui/use-is-text-large';
 
 function ChannelTile({ channel }: { channel: Channel }): ReactNode {
   const { colors } = useTheme();
@@ -40,6 +41,7 @@ export function ChannelTiles({ channels }: { channels: readonly Channel[] }): Re
 /** One row for each TV channel, with everything that manual tuning needs. */
 export function TvChannelTable({ channels }: { channels: readonly Channel[] }): ReactNode {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.table}>
       {channels.map((channel) => {
@@ -48,16 +50,20 @@ export function TvChannelTable({ channels }: { channels: readonly Channel[] }): 
           <View
             accessible
             key={transmitter.id}
-            style={[styles.row, { backgroundColor: colors.background }]}
+            style={[
+              styles.row,
+              !isTextLarge && styles.inlineRow,
+              { backgroundColor: colors.background },
+            ]}
           >
-            <View style={styles.rowName}>
+            <View style={!isTextLarge && styles.rowName}>
               <Text variant="labelStrong">{getTransmitterName(transmitter)}</Text>
               <Text variant="detail" color="textSecondary">
                 {joinDetails(MOUNTING_LABELS[chooseMounting([channel])], getTvBand(transmitter))}
               </Text>
               <LicenceWarning transmitters={channel.transmitters} />
             </View>
-            <View style={styles.rowTuning}>
+            <View style={!isTextLarge && styles.rowTuning}>
               <Text variant="labelStrong">{formatChannel(transmitter)}</Text>
               <Text variant="detail" color="textSecondary">
                 {formatFrequency(transmitter)}
@@ -81,12 +87,12 @@ const styles = StyleSheet.create({
   },
   table: { gap: 4 },
   row: {
-    flexDirection: 'row',
     gap: 8,
     paddingHorizontal: 12,
     paddingVertical: 8,
     borderRadius: 12,
   },
+  inlineRow: { flexDirection: 'row' },
   rowName: { flex: 1 },
   rowTuning: { flexShrink: 1, alignItems: 'flex-end' },
 });

@@ -9,7 +9,7 @@ import { createAntennaSetup } from '../../domain/antenna-setup';
 import { formatBearing, formatCount, formatDistance, joinDetails } from '../../domain/format';
 import type { Position } from '../../domain/location';
 import type { TvRecommendation } from '../../domain/tv-recommendation';
-import { LicenceWarning } from '../sites/licence-warning';
+import { LicenceWarning, useLicenceWarning } from '../sites/licence-warning';
 import { GradeFooter } from '../sites/signal-grade-label';
 import { describeOffset, summariseSetup } from '../sites/site-labels';
 import { openArrow } from '../sites/site-routes';
@@ -32,9 +32,11 @@ function FirstChoice({ recommendation, position, isNearestSite }: FirstChoicePro
   const { site, distanceKm, bearingDeg, transmitters } = recommendation;
   const caption = joinDetails(isNearestSite && 'Nearest site', 'Best for TV');
   const setupSummary = summariseSetup(createAntennaSetup(transmitters, site.id));
+  const description = `${caption}: ${site.name}, ${describeOffset(position, site)}, ${setupSummary}`;
+  const licenceWarning = useLicenceWarning(transmitters);
   return (
     <Touchable
-      label={`${caption}: ${site.name}, ${describeOffset(position, site)}, ${setupSummary}`}
+      label={joinDetails(description, licenceWarning)}
       onPress={() => openArrow(site.id, 'DTV')}
       style={styles.firstChoice}
     >

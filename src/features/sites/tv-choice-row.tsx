@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DistanceRow } from './distance-row';
-import { LicenceWarning } from './licence-warning';
+import { LicenceWarning, useLicenceWarning } from './licence-warning';
 import { SignalGradeLabel } from './signal-grade-label';
 import { describeOffset, getTransmitterName, summariseSetup } from './site-labels';
 import { createAntennaSetup } from '../../domain/antenna-setup';
+import { joinDetails } from '../../domain/format';
 import type { Coordinates } from '../../domain/geodesy';
 import type { TvRecommendation } from '../../domain/tv-recommendation';
 import { Text } from '../ui/text';
@@ -23,9 +24,11 @@ export function TvChoiceRow({ recommendation, origin, onPress }: TvChoiceRowProp
   const networks = setup.mainChannels
     .map((channel) => getTransmitterName(channel.strongestTransmitter))
     .join(', ');
+  const description = `${site.name}, ${describeOffset(origin, site)}, ${signalGrade} estimate, ${networks}`;
+  const licenceWarning = useLicenceWarning(transmitters);
   return (
     <Touchable
-      label={`${site.name}, ${describeOffset(origin, site)}, ${signalGrade} estimate, ${networks}`}
+      label={joinDetails(description, licenceWarning)}
       onPress={onPress}
       style={styles.row}
     >

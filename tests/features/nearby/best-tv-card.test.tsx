@@ -44,6 +44,11 @@ test('the list of choices says when every licence of one has ended', async () =>
   expect(screen.getAllByRole('button', { name: /estimate/ })[0]).toHaveTextContent(/Licence ended/);
 });
 
+test('a screen reader gets the licence warning', async () => {
+  await renderAt(QUILPIE);
+  expect(screen.getByLabelText(/Best for TV: Quilpie.*Licence ended$/)).toBeVisible();
+});
+
 test('with no choice the card names VAST', async () => {
   await renderAt(LOCALITIES.Nullarbor);
   expect(screen.getByText(/VAST satellite TV/)).toBeVisible();
