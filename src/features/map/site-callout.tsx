@@ -36,12 +36,8 @@ export function SiteCallout({ site, onClose }: SiteCalloutProps): ReactNode {
     <Card testID="site-callout" onAccessibilityEscape={onClose} style={styles.card}>
       <ScrollView alwaysBounceVertical={false}>
         <View style={styles.header}>
-          <View style={styles.summary}>
+          <View style={styles.title}>
             <SiteTitle site={site} />
-            <Text variant="detail" color="textSecondary" numberOfLines={1}>
-              {details}
-            </Text>
-            <LicenceWarning transmitters={site.transmitters} />
           </View>
           <FavouriteButton site={site} />
           <IconButton
@@ -51,6 +47,12 @@ export function SiteCallout({ site, onClose }: SiteCalloutProps): ReactNode {
             label={`Close ${site.name}`}
             onPress={onClose}
           />
+        </View>
+        <View style={styles.details}>
+          <Text variant="detail" color="textSecondary" numberOfLines={1}>
+            {details}
+          </Text>
+          <LicenceWarning transmitters={site.transmitters} />
         </View>
         <View style={styles.actions}>
           <ButtonRow>
@@ -66,6 +68,7 @@ export function SiteCallout({ site, onClose }: SiteCalloutProps): ReactNode {
 const styles = StyleSheet.create({
   card: { flexShrink: 1 },
   header: { flexDirection: 'row', alignItems: 'flex-start' },
-  summary: { flex: 1, paddingLeft: 16, paddingTop: 12 },
+  title: { flex: 1, paddingLeft: 16, paddingVertical: 12 },
+  details: { marginTop: -12, paddingHorizontal: 16, pointerEvents: 'none' },
   actions: { padding: 12, paddingTop: 8 },
 });
