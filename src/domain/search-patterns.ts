@@ -25,8 +25,6 @@ export interface SearchFields {
 export interface SearchPattern {
   field: keyof SearchFields;
   substring: string;
-  /** Limits the match to sites in this state. */
-  state?: string;
 }
 
 function createChannelToken(type: TransmitterType, channel: string): string {
@@ -65,11 +63,11 @@ function parseUnit(unitText: string | undefined): Transmitter['frequencyUnit'] |
   return KILOHERTZ_UNIT.test(unitText) ? 'kHz' : 'MHz';
 }
 
-function parseTextPatterns(text: string, state?: string): SearchPattern[] {
+function parseTextPatterns(text: string): SearchPattern[] {
   const key = createSearchKey(text);
   // "mtlofty" has no word boundary after "mt", and "MTN" is a call sign.
   const substrings = key.startsWith('mt') ? [key, `mount${key.slice(2)}`] : [key];
-  return substrings.map((substring) => ({ field: 'keys', substring, state }));
+  return substrings.map((substring) => ({ field: 'keys', substring }));
 }
 
 function parseChannelPatterns(text: string): SearchPattern[] {
@@ -77,11 +75,6 @@ function parseChannelPatterns(text: string): SearchPattern[] {
   if (channel === undefined) return [];
   const type = prefix?.toLowerCase() === 'block' ? 'DAB' : 'DTV';
   return [{ field: 'tuning', substring: createChannelToken(type, channel) }];
-}
-
-function parsePlaceAndStatePatterns(text: string): SearchPattern[] {
-  const [, placeName, state] = PLACE_AND_STATE_QUERY.exec(text) ?? [];
-  return placeName === undefined ? [] : parseTextPatterns(placeName, state?.toUpperCase());
 }
 
 /** The readings of `query`. A site matches if any one of them does. */
@@ -92,11 +85,15 @@ export function parseSearchPatterns(query: string): SearchPattern[] {
 
   const textPatterns = parseTextPatterns(text);
   const frequencyMatch = FREQUENCY_QUERY.exec(text);
-  if (frequencyMatch === null)
-    return [...textPatterns, ...parseChannelPatterns(text), ...parsePlaceAndStatePatterns(text)];
+  if (frequencyMatch === null) return [...textPatterns, ...parseChannelPatterns(text)];
 
   const [, prefix, integerDigits, decimalSeparator, fractionDigits = '', suffix] = frequencyMatch;
   const substring = `${parseUnit(suffix ?? prefix)}:${integerDigits}.${fractionDigits}`;
   // The key of "105.7" would match the street number 1057.
   return [{ field: 'tuning', substring }, ...(decimalSeparator ? [verbatimPattern] : textPatterns)];
+}
+
+export function parsePlaceAndState(query: string): { placeName: string; state: string } | null {
+  const [, placeName, state] = PLACE_AND_STATE_QUERY.exec(query.trim()) ?? [];
+  return placeName && state ? { placeName, state: state.toUpperCase() } : null;
 }

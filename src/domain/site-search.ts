@@ -3,6 +3,7 @@ import { createSearchKey } from './search-key';
 import {
   createSearchFields,
   createTuningToken,
+  parsePlaceAndState,
   parseSearchPatterns,
   type SearchFields,
 } from './search-patterns';
@@ -34,16 +35,33 @@ function getSearchColumns(siteIndex: SiteIndex): SearchColumns {
   return columns;
 }
 
+function sortDistinctRows(rowIndexes: readonly number[]): number[] {
+  return [...new Set(rowIndexes)].sort((first, second) => first - second);
+}
+
+function matchRows(siteIndex: SiteIndex, query: string): number[] {
+  const columns = getSearchColumns(siteIndex);
+  return parseSearchPatterns(query).flatMap(({ field, substring }) =>
+    findMatchingRows(columns[field], substring),
+  );
+}
+
+/** The rows for a query such as "Orange NSW". */
+function matchRowsInState(siteIndex: SiteIndex, query: string): number[] {
+  const placeAndState = parsePlaceAndState(query);
+  if (placeAndState === null) return [];
+  // "Mount Tas" is the start of Mount Tassie, not a mountain in Tasmania.
+  const key = createSearchKey(query);
+  if (siteIndex.sites.some(({ nameKey }) => nameKey.includes(key))) return [];
+  return matchRows(siteIndex, placeAndState.placeName).filter(
+    (rowIndex) => siteIndex.sites[rowIndex]?.state === placeAndState.state,
+  );
+}
+
 /** The row indexes of the sites that match `query`, ascending. A blank query matches all. */
 export function searchRows(siteIndex: SiteIndex, query: string): readonly number[] {
   if (query.trim() === '') return siteIndex.allRowIndexes;
-  const columns = getSearchColumns(siteIndex);
-  const rowIndexes = parseSearchPatterns(query).flatMap(({ field, substring, state }) => {
-    const matchingRows = findMatchingRows(columns[field], substring);
-    if (state === undefined) return matchingRows;
-    return matchingRows.filter((rowIndex) => siteIndex.sites[rowIndex]?.state === state);
-  });
-  return [...new Set(rowIndexes)].sort((first, second) => first - second);
+  return sortDistinctRows(matchRows(siteIndex, query).concat(matchRowsInState(siteIndex, query)));
 }
 
 /** The sites whose names, area, call sign, frequency or channel match, in name order. */
@@ -51,8 +69,7 @@ export function searchSites(siteIndex: SiteIndex, query: string): IndexedSite[] 
   return getSitesAtRows(siteIndex, searchRows(siteIndex, query));
 }
 
-/** Why `searchSites` returned `site` for `query`. */
-export function findSearchMatch(site: IndexedSite, query: string): SearchMatch {
+function findMatchingField(site: IndexedSite, query: string): SearchMatch | null {
   const patterns = parseSearchPatterns(query);
   const matchesField = (field: keyof SearchFields, text: string): boolean =>
     patterns.some((pattern) => pattern.field === field && text.includes(pattern.substring));
@@ -71,7 +88,13 @@ export function findSearchMatch(site: IndexedSite, query: string): SearchMatch {
   if (matchesKey(describeAreaServed(site.licenceArea ?? ''))) return { field: 'licenceArea' };
 
   const callSignMatch = site.transmitters.find(({ callSign }) => matchesKey(callSign));
-  return callSignMatch ? { field: 'transmitter', transmitter: callSignMatch } : { field: 'name' };
+  return callSignMatch ? { field: 'transmitter', transmitter: callSignMatch } : null;
+}
+
+/** Why `searchSites` returned `site` for `query`. */
+export function findSearchMatch(site: IndexedSite, query: string): SearchMatch {
+  const placeName = parsePlaceAndState(query)?.placeName ?? query;
+  return findMatchingField(site, query) ?? findMatchingField(site, placeName) ?? { field: 'name' };
 }
 
 /** The type of the transmitter that matched `query`, if a call sign, frequency or channel did. */

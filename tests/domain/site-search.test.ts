@@ -95,6 +95,10 @@ test.each([
   );
 });
 
+test('a partly typed name is not read as a state', () => {
+  expect(searchIds('mount tas')).toEqual(searchIds('mount tassie'));
+});
+
 test('an area is found by the words that the app shows for its codes', () => {
   expect(searchIds('north east tasmania')).toEqual(
     findIds(({ licenceArea }) => licenceArea?.includes('NE Tasmania')),
