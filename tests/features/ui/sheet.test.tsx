@@ -1,6 +1,9 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, render, screen } from 'expo-router/testing-library';
 import { Keyboard } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { Sheet } from '../../../src/features/ui/sheet';
+import { SheetQueueProvider } from '../../../src/features/ui/sheet-queue';
 import { NEWER_DATASET, REMOVED_SITE } from '../../data/sample-records';
 import { advanceTime } from '../../support/app-lifecycle';
 import { pressControl, settleApp } from '../../support/render-app';
@@ -56,4 +59,14 @@ test('a sheet dismisses the keyboard when it opens', async () => {
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
   await pressControl(/^Radius/);
   expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+test('a sheet subtracts the bottom inset from the keyboard height', () => {
+  render(
+    <SafeAreaInsetsContext value={{ top: 47, bottom: 34, left: 0, right: 0 }}>
+      <Sheet title="Choose a site" onClose={() => {}} />
+    </SafeAreaInsetsContext>,
+    { wrapper: SheetQueueProvider },
+  );
+  expect(screen.UNSAFE_queryByProps({ keyboardVerticalOffset: -34 })).not.toBeNull();
 });
