@@ -59,6 +59,8 @@ export default function createAppConfig(): ExpoConfig {
       ],
     },
     plugins: [
+      // An app built with Xcode 27 crashes at launch unless it adopts the scene life cycle.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       ['expo-router', { sitemap: false }],
       [
         'expo-splash-screen',

@@ -104,6 +104,13 @@ describe('a build without environment variables', () => {
     expect(build.ios.infoPlist).not.toHaveProperty('UIBackgroundModes');
   });
 
+  test('adopts the iOS scene life cycle', () => {
+    const { UISceneConfigurations } = build.ios.infoPlist.UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+  });
+
   test('locks Android to portrait', () => {
     expect(build.application.activity[0].$['android:screenOrientation']).toBe('portrait');
   });

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
@@ -12,6 +13,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
   const [appearance] = usePreference('appearance');
   const systemColorScheme = useColorScheme();
   const isDark = (appearance === 'system' ? systemColorScheme : appearance) === 'dark';
+  const barIconStyle = isDark ? 'light' : 'dark';
 
   useEffect(() => {
     systemAppearance.setAppearance(appearance);
@@ -19,7 +21,8 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
 
   return (
     <ThemeContext value={isDark ? DARK_THEME : LIGHT_THEME}>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <StatusBar style={barIconStyle} />
+      <NavigationBar style={barIconStyle} />
       {children}
     </ThemeContext>
   );
