@@ -1,3 +1,6 @@
+import { readFile } from 'node:fs/promises';
+
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 
 export interface Sheet {
@@ -18,10 +21,22 @@ function convertCellToText(cell: unknown): string {
     .trim();
 }
 
+/** read-excel-file reads an error cell (`t="e"`) as blank. As a text cell it keeps its "#N/A". */
+function convertErrorCellsToText(workbookBytes: Uint8Array): Buffer {
+  const files = unzipSync(workbookBytes);
+  for (const [path, bytes] of Object.entries(files)) {
+    if (!path.startsWith('xl/worksheets/')) continue;
+    files[path] = strToU8(strFromU8(bytes).replaceAll(' t="e"', ' t="str"'));
+  }
+  return Buffer.from(zipSync(files));
+}
+
 export async function readWorkbook(workbookPath: string): Promise<Sheet[]> {
-  const sheets = await readExcelFile(workbookPath).catch((error: Error) => {
-    throw new Error(`Cannot read "${workbookPath}" as an .xlsx workbook: ${error.message}`);
-  });
+  const sheets = await readFile(workbookPath)
+    .then((bytes) => readExcelFile(convertErrorCellsToText(bytes)))
+    .catch((error: Error) => {
+      throw new Error(`Cannot read "${workbookPath}" as an .xlsx workbook: ${error.message}`);
+    });
   return sheets.map(({ sheet, data }) => ({
     name: sheet,
     rows: data.map((cells) => cells.map(convertCellToText)),

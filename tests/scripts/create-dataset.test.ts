@@ -1,6 +1,8 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { createSheets, transformSheets, writeWorkbook } from './sample-workbook';
 import { createDataset } from '../../scripts/dataset/create-dataset';
@@ -120,6 +122,22 @@ test.each([
 ])('locates the error when sheet %s has the %s "%s"', async (sheet, column, value) => {
   await expect(buildTransmitter(sheet, { [column]: value })).rejects.toThrow(
     `Sheet "${sheet}", row 2, column "${column}": value is "${value}"`,
+  );
+});
+
+test('locates a spreadsheet error cell in an optional column', async () => {
+  const workbookPath = join(directory, 'error-cell.xlsx');
+  await writeWorkbook(workbookPath, createSheets());
+  const files = unzipSync(readFileSync(workbookPath));
+  const sheetPath = 'xl/worksheets/sheet2.xml';
+  const errorCell = '<c r="E2" t="e"><v>#REF!</v></c>';
+  files[sheetPath] = strToU8(strFromU8(files[sheetPath]).replace(/<c r="E2".*?<\/c>/, errorCell));
+  writeFileSync(workbookPath, zipSync(files));
+
+  const workbook = await readWorkbook(workbookPath);
+
+  expect(() => createDataset(workbook, '2027-01-07')).toThrow(
+    'Sheet "AM", row 2, column "Antenna Height": value is "#REF!"',
   );
 });
 
