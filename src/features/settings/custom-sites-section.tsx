@@ -1,6 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { useDebounce } from 'use-debounce';
 
 import { formatCount } from '../../domain/format';
 import { useSiteIndex, useSitesStore } from '../sites/sites-provider';
@@ -11,19 +10,14 @@ import { Section } from '../ui/section';
 import { showToast } from '../ui/toast';
 import { ValueRow } from '../ui/value-row';
 
-/** The sheet can open with its Delete button under the second tap of a double tap. */
-const CONFIRMATION_DELAY_MS = 400;
-
 export function CustomSitesSection(): ReactNode {
   const { sites } = useSiteIndex();
   const deleteAllCustomSites = useSitesStore((state) => state.deleteAllCustomSites);
   const [isConfirming, setIsConfirming] = useState(false);
-  const [canConfirm] = useDebounce(isConfirming, CONFIRMATION_DELAY_MS);
   const siteCount = sites.filter((site) => site.source === 'custom').length;
   const countText = formatCount(siteCount, 'custom site');
 
   async function deleteSites(): Promise<void> {
-    if (!canConfirm) return;
     setIsConfirming(false);
     try {
       await deleteAllCustomSites();

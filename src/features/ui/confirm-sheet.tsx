@@ -1,9 +1,12 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { Button } from './button';
 import { ScrollContent } from './screen';
 import { Sheet } from './sheet';
 import { Text } from './text';
+
+/** The sheet can open with its destructive button under the second tap of a double tap. */
+const CONFIRMATION_DELAY_MS = 400;
 
 interface ConfirmSheetProps {
   title: string;
@@ -23,11 +26,22 @@ export function ConfirmSheet({
   onConfirm,
   onCancel,
 }: ConfirmSheetProps): ReactNode {
+  const [canConfirm, setCanConfirm] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setCanConfirm(true), CONFIRMATION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Sheet title={title} onClose={onCancel}>
       <ScrollContent>
         <Text color="textSecondary">{message}</Text>
-        <Button variant="destructive" label={confirmLabel} onPress={onConfirm} />
+        <Button
+          variant="destructive"
+          label={confirmLabel}
+          disabled={!canConfirm}
+          onPress={onConfirm}
+        />
         <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
       </ScrollContent>
     </Sheet>
