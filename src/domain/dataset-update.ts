@@ -1,5 +1,7 @@
 import type { Dataset, DatasetMeta } from './dataset';
 
+const MAX_CLOCK_ERROR_MS = 30 * 86_400_000;
+
 export type UpdateFailureReason =
   | 'network'
   | 'timeout'
@@ -47,6 +49,11 @@ export function isNewerDataset(candidate: DatasetMeta, current: DatasetMeta | nu
   if (current === null) return true;
   const differenceMs = Date.parse(candidate.publishedAt) - Date.parse(current.publishedAt);
   return differenceMs === 0 ? candidate.version > current.version : differenceMs > 0;
+}
+
+/** A mistyped, future `publishedAt` would make every later edition compare as older. */
+export function isPostdated(candidate: DatasetMeta, currentDate: Date): boolean {
+  return Date.parse(candidate.publishedAt) > currentDate.getTime() + MAX_CLOCK_ERROR_MS;
 }
 
 /** Under half of the current official sites indicates a publishing error. */

@@ -96,6 +96,7 @@ test.each([
     'updated',
     createDatasetSlice(0, 5, '2026-12-15'),
   ],
+  ['an edition dated years ahead', 'failed', createDatasetSlice(0, 10, '2062-12-15')],
 ])('%s is reported as %s', async (_name, status, dataset) => {
   const { store } = await launchWithUpdate(dataset);
 

@@ -13,6 +13,7 @@ import {
   DatasetUpdateError,
   hasTooFewSites,
   isNewerDataset,
+  isPostdated,
   type DatasetClient,
   type UpdateProgress,
   type UpdateResult,
@@ -106,6 +107,9 @@ export function createSitesStore(dependencies: SitesStoreDependencies): SitesSto
     ): Promise<UpdateResult> {
       const { datasetMeta } = get();
       if (!isNewerDataset(dataset.meta, datasetMeta)) return { status: 'up-to-date' };
+      if (isPostdated(dataset.meta, clock.getCurrentDate())) {
+        return { status: 'failed', reason: 'invalid-dataset' };
+      }
       if (hasTooFewSites(dataset.meta, datasetMeta)) {
         return { status: 'failed', reason: 'too-few-sites' };
       }
