@@ -51,8 +51,8 @@ function AccuracyWarning({ guidance }: { guidance: Guidance }): ReactNode {
   return (
     <Warning
       icon={Locate}
-      title="You're close to the mast"
-      message="GPS can't give an exact direction this close. Look for the mast and aim by eye."
+      title="You’re close to the mast"
+      message="GPS can’t give an exact direction this close. Look for the mast and aim by eye."
     />
   );
 }
@@ -83,7 +83,7 @@ export function GuidanceNotices({ site, type, guidance }: GuidanceNoticesProps):
         <Warning
           icon={Compass}
           title="Hold the phone flat"
-          message="This phone's compass is only right with the screen facing up."
+          message="This phone’s compass is only right with the screen facing up."
         />
       )}
       {licenceWarning !== null && (

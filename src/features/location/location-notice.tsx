@@ -16,14 +16,14 @@ const RECOVERY_TEXTS: Record<LocationOffReason | 'failed', typeof PERMISSION_PRO
   'not-requested': PERMISSION_PROMPT,
   denied: PERMISSION_PROMPT,
   blocked: {
-    message: "Allow location for Cooee in your phone's settings to see distance and direction.",
+    message: 'Allow location for Cooee in your phone’s settings to see distance and direction.',
     actionLabel: 'Open settings',
   },
   'services-disabled': {
-    message: "Location is switched off for this whole phone. Turn it on in your phone's settings.",
+    message: 'Location is switched off for this whole phone. Turn it on in your phone’s settings.',
     actionLabel: 'Open settings',
   },
-  failed: { message: "Your phone's GPS didn't respond.", actionLabel: 'Try again' },
+  failed: { message: 'Your phone’s GPS didn’t respond.', actionLabel: 'Try again' },
 };
 
 /** Explains why there is no position, and offers the remedy. Empty while there is one. */

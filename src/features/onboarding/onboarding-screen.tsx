@@ -62,7 +62,7 @@ export function OnboardingScreen(): ReactNode {
           <FeatureRow
             icon={RadioTower}
             title="Which transmitter"
-            description="The nearest isn't always the best."
+            description="The nearest isn’t always the best."
           />
           <FeatureRow
             icon={Navigation}

@@ -19,7 +19,7 @@ export function CustomSiteActions({ site }: { site: Site }): ReactNode {
       await deleteCustomSite(site.id);
     } catch {
       const action = { label: 'Try again', onPress: deleteSite };
-      showToast({ tone: 'error', message: `Couldn't delete ${site.name}`, action });
+      showToast({ tone: 'error', message: `Couldn’t delete ${site.name}`, action });
       return;
     }
     showToast({ tone: 'success', message: `Deleted ${site.name}` });
@@ -51,7 +51,7 @@ export function CustomSiteActions({ site }: { site: Site }): ReactNode {
       {isConfirming && (
         <ConfirmSheet
           title="Delete this site?"
-          message={`This removes ${site.name} and its transmitters from your phone. You can't undo it.`}
+          message={`This removes ${site.name} and its transmitters from your phone. You can’t undo it.`}
           confirmLabel="Delete site"
           cancelLabel="Keep site"
           onConfirm={confirmDeletion}

@@ -9,7 +9,7 @@ import { showToast } from '../ui/toast';
 export function showFavouriteError(): void {
   showToast({
     tone: 'error',
-    message: "Couldn't change your favourites. Check that your phone has free space.",
+    message: 'Couldn’t change your favourites. Check that your phone has free space.',
   });
 }
 

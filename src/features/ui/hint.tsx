@@ -1,11 +1,18 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { Icon } from './icon';
 import { Text } from './text';
 import type { ColorToken } from './theme';
+import { TEXT_VARIANTS } from './typography';
 
 interface HintProps {
   icon?: LucideIcon;
@@ -21,9 +28,12 @@ export function Hint({
   style,
   children,
 }: HintProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.hint, style]}>
-      <Icon icon={icon} size={18} color={color} />
+      <View style={[styles.icon, { height: TEXT_VARIANTS.detail.lineHeight * fontScale }]}>
+        <Icon icon={icon} size={18} color={color} />
+      </View>
       <Text variant="detail" color={color}>
         {children}
       </Text>
@@ -31,4 +41,7 @@ export function Hint({
   );
 }
 
-const styles = StyleSheet.create({ hint: { flexDirection: 'row', gap: 8 } });
+const styles = StyleSheet.create({
+  hint: { flexDirection: 'row', gap: 8 },
+  icon: { justifyContent: 'center' },
+});
