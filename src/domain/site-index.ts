@@ -70,7 +70,11 @@ function indexSite(site: Site, transmitters: Transmitter[]): IndexedSite {
   };
 }
 
+/** Names that start with a digit, such as "10 km N of Keith", come last. */
 function compareByName(first: IndexedSite, second: IndexedSite): number {
+  const isFirstNumeric = first.nameKey < 'a';
+  const isSecondNumeric = second.nameKey < 'a';
+  if (isFirstNumeric !== isSecondNumeric) return isFirstNumeric ? 1 : -1;
   if (first.nameKey !== second.nameKey) return first.nameKey < second.nameKey ? -1 : 1;
   return first.id < second.id ? -1 : 1;
 }

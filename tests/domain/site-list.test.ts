@@ -66,6 +66,11 @@ test('the radius does not apply without a position', () => {
   expect(listFromSydney({ origin: null, radiusKm: 25 }).sites).toHaveLength(2015);
 });
 
+test('name order puts names that start with a distance last', () => {
+  const initials = listFromSydney({ origin: null }).sites.map(({ name }) => name[0]);
+  expect(initials.join('')).toMatch(/^A\D+\d+$/);
+});
+
 test('matches outside the radius are counted', () => {
   expect(listFromSydney({ query: 'mt coottha', radiusKm: 100 })).toEqual({
     sites: [],
