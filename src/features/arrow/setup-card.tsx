@@ -114,6 +114,7 @@ export function SetupCard({ site, type }: SetupCardProps): ReactNode {
 const styles = StyleSheet.create({
   content: { gap: 8, paddingHorizontal: 16, paddingVertical: 12 },
   aboveFooter: { paddingBottom: 0 },
-  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  // When two pictures fill the row, the words go above them.
+  summary: { flexDirection: 'row', flexWrap: 'wrap-reverse', alignItems: 'center', gap: 8 },
   summaryText: { flexGrow: 1, flexBasis: 165 },
 });
