@@ -43,10 +43,7 @@ function createPhoneProject(platform, testMatch) {
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
-    setupFilesAfterEnv: [
-      '<rootDir>/tests/support/setup-phone.js',
-      '<rootDir>/tests/support/setup-flash-list.js',
-    ],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup-phone.js'],
     transformIgnorePatterns,
   };
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,8 +12,8 @@ import { TvChoiceRow } from '../sites/tv-choice-row';
 import { CardSegment } from '../ui/card';
 import { Section } from '../ui/section';
 import { Sheet } from '../ui/sheet';
-import { SCREEN_PADDING } from '../ui/theme';
 import { useSearchText } from '../ui/use-search-text';
+import { VirtualList } from '../ui/virtual-list';
 
 interface SitePickerProps {
   onSelect: (siteId: string, type: TransmitterType | undefined) => void;
@@ -59,17 +58,12 @@ export function SitePicker({ onSelect, onClose }: SitePickerProps): ReactNode {
   return (
     <Sheet title="Choose a site" isFullHeight onClose={onClose}>
       <SiteSearchField value={searchText} onChangeText={setSearchText} />
-      <FlashList
+      <VirtualList
         // A new query starts at the top of the list.
         key={query}
         data={items}
         renderItem={renderItem}
         keyExtractor={(item) => `${item.sectionTitle}/${item.site.id}`}
-        // FlashList would otherwise scroll past the TV choices that the first GPS fix inserts.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
         ListEmptyComponent={<NoSearchMatches query={query} />}
       />
     </Sheet>
@@ -77,6 +71,5 @@ export function SitePicker({ onSelect, onClose }: SitePickerProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SCREEN_PADDING },
   firstItem: { gap: 8, paddingTop: 12 },
 });

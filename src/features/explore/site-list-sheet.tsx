@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
 
 import type { IndexedSite } from '../../domain/site-index';
 import { usePosition } from '../location/location-provider';
@@ -7,10 +6,7 @@ import { openSiteDetail } from '../sites/site-routes';
 import { SiteRow } from '../sites/site-row';
 import { CardSegment } from '../ui/card';
 import { Sheet } from '../ui/sheet';
-import { SCREEN_PADDING } from '../ui/theme';
-
-/** Fills the tallest phone, so that the sheet opens at its final height. */
-const INITIAL_ROW_COUNT = 14;
+import { VirtualList } from '../ui/virtual-list';
 
 /** The sites behind a label or count when it was tapped. It does not follow the heading. */
 export interface SiteListing {
@@ -30,13 +26,10 @@ export function SiteListSheet({ title, sites, onClose }: SiteListSheetProps): Re
     openSiteDetail(siteId);
   }
 
-  // Unlike FlashList, FlatList takes its content's height, so a short list makes a short sheet.
   return (
     <Sheet title={title} onClose={onClose}>
-      <FlatList
+      <VirtualList
         data={sites}
-        initialNumToRender={INITIAL_ROW_COUNT}
-        contentContainerStyle={styles.list}
         renderItem={({ item: site, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === sites.length - 1}>
             <SiteRow site={site} origin={origin} onPress={() => selectSite(site.id)} />
@@ -46,7 +39,3 @@ export function SiteListSheet({ title, sites, onClose }: SiteListSheetProps): Re
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SCREEN_PADDING },
-});

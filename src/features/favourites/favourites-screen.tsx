@@ -1,7 +1,7 @@
 import { router, useScrollToTop } from 'expo-router';
 import Star from 'lucide-react-native/icons/star';
 import { useRef, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type FlatList } from 'react-native';
 import { useThrottledCallback } from 'use-debounce';
 
 import { FavouriteRow } from './favourite-row';
@@ -13,7 +13,7 @@ import { EmptyState } from '../ui/empty-state';
 import { TabHeader } from '../ui/headers';
 import { Screen } from '../ui/screen';
 import { Text } from '../ui/text';
-import { SCREEN_PADDING } from '../ui/theme';
+import { VirtualList } from '../ui/virtual-list';
 
 /** The next row's star moves under the finger, where a double tap would remove it too. */
 const STAR_THROTTLE_MS = 400;
@@ -57,8 +57,7 @@ export function FavouritesScreen(): ReactNode {
   return (
     <Screen isTab>
       <TabHeader title="Favourites" />
-      {/* FlashList would recycle a swiped-open row for another site. */}
-      <FlatList
+      <VirtualList
         ref={listRef}
         data={rows}
         keyExtractor={({ site }) => site.id}
@@ -80,6 +79,6 @@ export function FavouritesScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   // The bottom padding lets the last row scroll clear of a toast.
-  content: { flexGrow: 1, paddingHorizontal: SCREEN_PADDING, paddingBottom: 80 },
+  content: { flexGrow: 1, paddingBottom: 80 },
   header: { gap: 16, paddingTop: 4, paddingBottom: 8 },
 });

@@ -1,7 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { memo, useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { FlatList } from 'react-native';
 
 import { NearbyEmptyState } from './nearby-empty-state';
 import { NearbyHeader } from './nearby-header';
@@ -12,12 +11,12 @@ import { FavouriteButton } from '../sites/favourite-button';
 import { openSiteDetail } from '../sites/site-routes';
 import { SiteRow } from '../sites/site-row';
 import { CardSegment } from '../ui/card';
-import { SCREEN_PADDING } from '../ui/theme';
+import { VirtualList } from '../ui/virtual-list';
 
 /** Memoised, so that a keystroke renders no row until the debounced `query` changes. */
 export const NearbyResults = memo(function NearbyResults({ query }: { query: string }): ReactNode {
   const list = useNearbyList(query);
-  const listRef = useRef<FlashListRef<IndexedSite>>(null);
+  const listRef = useRef<FlatList<IndexedSite>>(null);
 
   useScrollToTop(listRef);
   useEffect(() => {
@@ -25,15 +24,9 @@ export const NearbyResults = memo(function NearbyResults({ query }: { query: str
   }, [list.filterKey]);
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={list.sites}
-      keyExtractor={(site) => site.id}
-      // FlashList would otherwise scroll to follow the first row when the order changes.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
       ListHeaderComponent={<NearbyHeader list={list} />}
       ListEmptyComponent={<NearbyEmptyState list={list} />}
       renderItem={({ item: site, index }) => (
@@ -49,8 +42,4 @@ export const NearbyResults = memo(function NearbyResults({ query }: { query: str
       )}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SCREEN_PADDING },
 });

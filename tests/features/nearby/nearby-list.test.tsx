@@ -71,6 +71,16 @@ describe('search', () => {
     expect(screen.getByText('1 match within 100 km')).toBeVisible();
   });
 
+  test('a late layout event from a row that the search removed is harmless', async () => {
+    await renderApp(IN_SYDNEY);
+    let cell = screen.getAllByTestId('site-row')[5];
+    while (!cell.props.onLayout) cell = cell.parent;
+    const { onLayout } = cell.props;
+    await typeText('Search sites', '105.7');
+    act(() => onLayout({ nativeEvent: { layout: { x: 0, y: 340, width: 358, height: 68 } } }));
+    expect(getRowLabels()).toHaveLength(1);
+  });
+
   test('a query with no match says so', async () => {
     await renderApp();
     await typeText('Search sites', 'zzyzx');
