@@ -22,15 +22,18 @@ export function getFavouriteRows(page: Page): Locator {
   return page.getByTestId('screen').filter({ has: heading }).getByTestId('site-row');
 }
 
-/** Drags a finger from the middle of a favourite by `offsetX`. The returned function lifts it. */
+/** Drags a finger from near a favourite's right edge by `offsetX`. The returned function lifts it. */
 export async function dragFavourite(
   page: Page,
   siteName: string,
   offsetX: number,
 ): Promise<() => Promise<unknown>> {
-  const bounds = await getFavouriteRows(page).filter({ hasText: siteName }).boundingBox();
+  const row = getFavouriteRows(page).filter({ hasText: siteName });
+  // A trial tap only waits until the row is laid out and can receive touches.
+  await row.tap({ trial: true });
+  const bounds = await row.boundingBox();
   if (!bounds) throw new Error(`The row for siteName "${siteName}" is not visible`);
-  const x = bounds.x + bounds.width / 2;
+  const x = bounds.x + bounds.width * 0.8;
   const y = bounds.y + bounds.height / 2;
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });

@@ -1,4 +1,5 @@
 import { openApp } from '../support/browser';
+import { waitUntilPassing } from '../support/wait-until-passing';
 
 const STEP_COUNT = 20;
 const PIN_LABEL = /^Frankston pin/;
@@ -42,15 +43,15 @@ test('a drag that starts on a pin pans the map and selects nothing', async () =>
   const page = await openMap();
   const pin = page.getByLabel(PIN_LABEL);
   const { x, y } = await getRestingCentre(pin);
-  let heldCentre;
   await performTouch(
     page,
     (progress) => [{ x, y: y - 150 * progress }],
-    async () => {
-      heldCentre = await getRestingCentre(pin);
-    },
+    () =>
+      waitUntilPassing(async () => {
+        const heldCentre = await getRestingCentre(pin);
+        expect(calculateDistance(heldCentre, { x, y: y - 150 })).toBeLessThanOrEqual(31);
+      }),
   );
-  expect(calculateDistance(heldCentre, { x, y: y - 150 })).toBeLessThanOrEqual(31);
   expect(await page.getByTestId('site-callout').count()).toBe(0);
 });
 
@@ -75,8 +76,9 @@ test('a double tap zooms in one level about the tap', async () => {
   const { x, y } = await getUserDotCentre(page);
   await page.mouse.dblclick(x, y + 200);
   await page.getByLabel('Group of 31 sites').waitFor({ state: 'detached' });
-  await page.waitForTimeout(500);
-  expect((await getUserDotCentre(page)).y).toBeCloseTo(y - 200, -1);
+  await waitUntilPassing(async () => {
+    expect((await getUserDotCentre(page)).y).toBeCloseTo(y - 200, -1);
+  });
 });
 
 test('searching for Bundaberg centres the map there', async () => {
@@ -86,7 +88,9 @@ test('searching for Bundaberg centres the map there', async () => {
   await page.getByText('TV at map centre: Mount Goonaneman').waitFor();
   const label = page.getByTestId('town-label').getByText('Bundaberg', { exact: true });
   const crosshairCentre = await getRestingCentre(page.getByTestId('map-crosshair'));
-  expect(calculateDistance(await getRestingCentre(label), crosshairCentre)).toBeLessThan(70);
+  await waitUntilPassing(async () => {
+    expect(calculateDistance(await getRestingCentre(label), crosshairCentre)).toBeLessThan(70);
+  });
 });
 
 test('a site starred in its callout is in Favourites after a reload', async () => {
@@ -118,7 +122,9 @@ test('"Show on map" selects the same site twice', async () => {
     await page.getByRole('button', { name: /^Selby, / }).tap();
     await page.getByRole('button', { name: 'Show on map' }).tap();
     await page.getByTestId('site-callout').waitFor();
-    expect((await getRestingCentre(page.getByLabel(/^Selby pin/))).x).toBeCloseTo(195, -1);
+    await waitUntilPassing(async () => {
+      expect((await getRestingCentre(page.getByLabel(/^Selby pin/))).x).toBeCloseTo(195, -1);
+    });
     await page.getByLabel('Close Selby').tap();
     await page.getByLabel('Centre on my location').tap();
   }

@@ -1,6 +1,7 @@
 import { LOCALITIES } from '../../dev/localities';
 import { SMALL_PHONE } from '../../scripts/preview/preview-page';
 import { openApp } from '../support/browser';
+import { waitUntilPassing } from '../support/wait-until-passing';
 
 function getField(page, name) {
   return page.getByRole('textbox', { name }).last();
@@ -41,7 +42,9 @@ test('Save moves the focus to the first error', async () => {
   await getField(page, 'Name').fill('Hill test');
   await tapButton(page, 'Save');
   await page.getByText('Enter a latitude.').waitFor();
-  expect(await getFocusedField(page).getAttribute('aria-label')).toBe('Latitude');
+  await waitUntilPassing(async () => {
+    expect(await getFocusedField(page).getAttribute('aria-label')).toBe('Latitude');
+  });
 });
 
 test('on a small phone, Save scrolls to an error that is off screen', async () => {
@@ -51,15 +54,19 @@ test('on a small phone, Save scrolls to an error that is off screen', async () =
   await getField(page, 'Frequency').fill('120');
   await getField(page, 'Name').tap();
   await tapButton(page, 'Save');
-  const { y, height } = await page.getByText('or change the type').boundingBox();
-  expect(y + height).toBeLessThanOrEqual(SMALL_PHONE.height);
+  await waitUntilPassing(async () => {
+    const { y, height } = await page.getByText('or change the type').boundingBox();
+    expect(y + height).toBeLessThanOrEqual(SMALL_PHONE.height);
+  });
 });
 
 test('the return key splits a pair that was typed key by key', async () => {
   const page = await openEditor();
   await getField(page, 'Latitude').pressSequentially('-34.5, 151.25\n');
-  expect(await getField(page, 'Latitude').inputValue()).toBe('-34.5');
-  expect(await getField(page, 'Longitude').inputValue()).toBe('151.25');
+  await waitUntilPassing(async () => {
+    expect(await getField(page, 'Latitude').inputValue()).toBe('-34.5');
+    expect(await getField(page, 'Longitude').inputValue()).toBe('151.25');
+  });
 });
 
 test('a new transmitter takes the focus', async () => {
