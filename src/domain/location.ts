@@ -29,6 +29,8 @@ export type BearingQuality = 'good' | 'approximate' | 'too-close';
 
 /** A cached position older than this may be from another town. */
 export const MAX_POSITION_AGE_MS = 5 * 60_000;
+/** GPS in the open is far better than this; approximate permission gives 1 km or worse. */
+export const MAX_PRECISE_ACCURACY_M = 100;
 
 const UPDATE_DISTANCE_KM = 0.05;
 const UPDATE_INTERVAL_MS = 10_000;

@@ -111,6 +111,11 @@ export function recommendTvSites(siteIndex: SiteIndex, origin: Coordinates): TvR
     .map(({ group }) => group);
 }
 
+/** True when `recommendations` is empty or has only Weak choices. */
+export function shouldAdviseSatelliteTv(recommendations: readonly TvRecommendation[]): boolean {
+  return recommendations.every(({ signalGrade }) => signalGrade === 'Weak');
+}
+
 /** Whether `site` carries a network of `leader` on another frequency, as a separate repeater does. */
 function repeatsNetworkOf(site: IndexedSite, leader: IndexedSite): boolean {
   return site.transmitters.some(

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import type { Guidance } from './use-guidance';
 import { formatDistance } from '../../domain/format';
+import { MAX_PRECISE_ACCURACY_M } from '../../domain/location';
 import type { TransmitterType } from '../../domain/site';
 import { getTransmittersOfType, type IndexedSite } from '../../domain/site-index';
 import { useDependencies } from '../dependencies/dependencies-context';
@@ -18,8 +19,6 @@ import type { Action } from '../ui/button';
 import { Icon, type IconProps } from '../ui/icon';
 import { Notice } from '../ui/notice';
 
-/** GPS in the open is far better than this; approximate permission gives 1 km or worse. */
-const MAX_PRECISE_ACCURACY_M = 100;
 const PRECISE_LOCATION_ADVICE = 'Step into the open, and allow precise location for Cooee.';
 
 interface WarningProps extends Pick<IconProps, 'icon'> {

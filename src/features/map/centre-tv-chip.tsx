@@ -5,6 +5,7 @@ import { MapChip } from './map-chip';
 import type { MapCamera } from '../../domain/map-camera';
 import { unprojectPoint } from '../../domain/map-projection';
 import type { IndexedSite } from '../../domain/site-index';
+import { shouldAdviseSatelliteTv } from '../../domain/tv-recommendation';
 import { SignalBars } from '../sites/signal-grade-label';
 import { TvChoiceRow } from '../sites/tv-choice-row';
 import { useTvRecommendations } from '../sites/use-tv-recommendations';
@@ -59,7 +60,7 @@ export function CentreTvChip({ camera, onSelectSite }: CentreTvChipProps): React
                 </RowCard>
               </>
             )}
-            {choices.every(({ signalGrade }) => signalGrade === 'Weak') && (
+            {shouldAdviseSatelliteTv(choices) && (
               <Hint icon={SatelliteDish} color="warning">
                 An antenna may not work at this spot. Plan on VAST satellite TV.
               </Hint>

@@ -1,7 +1,7 @@
 import { formatDirection, formatDistance, formatList } from '../../domain/format';
 import { describeAreaServed } from '../../domain/regulator-codes';
 import { findNetworkGaps, type NetworkGap } from '../../domain/tv-networks';
-import type { TvRecommendation } from '../../domain/tv-recommendation';
+import { shouldAdviseSatelliteTv, type TvRecommendation } from '../../domain/tv-recommendation';
 
 export const SATELLITE_ADVICE =
   'An antenna may not work here. VAST satellite TV carries the free-to-air channels.';
@@ -15,8 +15,7 @@ function describeNetworkGap({ networks, source }: NetworkGap): string {
 /** What the user should know before aiming at the first of `recommendations`. */
 export function listTvAdvice(recommendations: readonly TvRecommendation[]): string[] {
   const advice = findNetworkGaps(recommendations).map(describeNetworkGap);
-  const areAllWeak = recommendations.every(({ signalGrade }) => signalGrade === 'Weak');
-  return areAllWeak ? [...advice, SATELLITE_ADVICE] : advice;
+  return shouldAdviseSatelliteTv(recommendations) ? [...advice, SATELLITE_ADVICE] : advice;
 }
 
 /** "serves Melbourne". A site's own area would also list the areas of its radio services. */

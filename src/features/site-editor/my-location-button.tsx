@@ -6,13 +6,12 @@ import { setCoordinateFields } from './coordinate-fields';
 import { FormWarning } from './form-warning';
 import { formatCoordinateTexts, type CoordinateTexts } from '../../domain/coordinate-input';
 import { formatDistance } from '../../domain/format';
-import type { Position } from '../../domain/location';
+import { MAX_PRECISE_ACCURACY_M, type Position } from '../../domain/location';
 import type { SiteFormInput } from '../../domain/site-form';
 import { useLocationActions, useLocationState } from '../location/location-provider';
 import { Button } from '../ui/button';
 
 const POSITION_TIMEOUT_MS = 15_000;
-const MAX_PRECISE_ACCURACY_M = 100;
 
 type PositionRequest =
   { status: 'idle' | 'pending' | 'failed' } | { status: 'resolved'; position: Position };
