@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withAppBuildGradle } from 'expo/config-plugins';
 
 import { description, version } from './package.json';
 
@@ -12,13 +13,31 @@ function assertHttpsDatasetUrl(datasetUrl: string): void {
   }
 }
 
+/** expo-camera refers to the ML Kit classes that this build omits, which stops R8 (expo#52278). */
+const R8_RULES = [
+  '-dontwarn com.google.mlkit.vision.**',
+  '-dontwarn com.google.android.gms.tasks.**',
+];
+
+/** The template's rules file has `-dontoptimize`, and expo-build-properties cannot replace it. */
+function withOptimisingR8Rules(config: ExpoConfig): ExpoConfig {
+  return withAppBuildGradle(config, (gradleConfig) => {
+    const { modResults } = gradleConfig;
+    modResults.contents = modResults.contents.replace(
+      'proguard-android.txt',
+      'proguard-android-optimize.txt',
+    );
+    return gradleConfig;
+  });
+}
+
 export default function createAppConfig(): ExpoConfig {
   const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY?.trim();
   const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY?.trim();
   const datasetUrl = process.env.EXPO_PUBLIC_DATASET_URL;
   if (datasetUrl) assertHttpsDatasetUrl(datasetUrl);
 
-  return {
+  return withOptimisingR8Rules({
     name: 'Cooee',
     slug: 'cooee',
     scheme: 'cooee',
@@ -59,8 +78,14 @@ export default function createAppConfig(): ExpoConfig {
       ],
     },
     plugins: [
-      // An app built with Xcode 27 crashes at launch unless it adopts the scene life cycle.
-      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+      [
+        'expo-build-properties',
+        {
+          android: { enableMinifyInReleaseBuilds: true, extraProguardRules: R8_RULES.join('\n') },
+          // An app built with Xcode 27 crashes at launch unless it adopts the scene life cycle.
+          ios: { enableSceneSupport: true },
+        },
+      ],
       ['expo-router', { sitemap: false }],
       [
         'expo-splash-screen',
@@ -96,6 +121,7 @@ export default function createAppConfig(): ExpoConfig {
       ],
       ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
     ],
+    experiments: { reactCompiler: true, typedRoutes: true },
     extra: {
       // Mounting the Google map without a key crashes, so the app checks this first.
       hasGoogleMapsKey: {
@@ -103,5 +129,5 @@ export default function createAppConfig(): ExpoConfig {
         android: Boolean(androidGoogleMapsApiKey),
       },
     },
-  };
+  });
 }

@@ -2,7 +2,6 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-const BASE_FEATURES = ['ui', 'sites', 'location', 'heading', 'preferences', 'dependencies'];
 const SCREEN_FEATURES = [
   'nearby',
   'arrow',
@@ -22,11 +21,12 @@ const importZones = [
   { target: './src/domain', from: ['./src/data', './src/features', './app'] },
   { target: './src/data', from: ['./src/features', './app'] },
   { target: './src/features', from: ['./src/data', './app'] },
-  ...[...BASE_FEATURES, ...SCREEN_FEATURES].map((feature) => ({
+  ...['common', ...SCREEN_FEATURES].map((feature) => ({
     target: `./src/features/${feature}`,
     from: './src/features',
-    except: [...new Set([feature, ...BASE_FEATURES])].map((name) => `./${name}`),
-    message: 'A feature imports only base features, and reaches other screens by route.',
+    // `AppDependencies` declares the props of the injected tile map.
+    except: [...new Set([`./${feature}`, './common', './map/map-renderer-props.ts'])],
+    message: 'A feature imports only features/common, and reaches other screens by route.',
   })),
 ];
 
@@ -47,6 +47,7 @@ module.exports = defineConfig([
   globalIgnores(['**/.expo', '**/dist', 'android', 'ios', 'coverage']),
   expoConfig,
   {
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
@@ -54,7 +55,7 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', ['parent', 'sibling']],
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
           'newlines-between': 'always',
           alphabetize: { order: 'asc' },
         },

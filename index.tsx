@@ -6,36 +6,40 @@ import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-import { loadBundledDataset } from './src/data/bundled-dataset';
+import { bundledDataset } from '@/data/assets/bundled-dataset';
+import { loadBundledTerrain } from '@/data/assets/bundled-terrain';
+import { createConfiguredDatasetClient } from '@/data/dataset/http-dataset-client';
 import {
   deviceAppearance,
   deviceSettings,
   expoHaptics,
   expoKeepAwake,
   systemClock,
-} from './src/data/device-services';
-import { openDeviceSiteRepository } from './src/data/device-site-repository';
-import { expoCameraPermission } from './src/data/expo-camera-permission';
-import { createExpoCompassSource } from './src/data/expo-compass-source';
-import { expoConnectivity } from './src/data/expo-connectivity';
-import { expoLocationSource } from './src/data/expo-location-source';
-import { createConfiguredDatasetClient } from './src/data/http-dataset-client';
-import { asyncStoragePreferencesRepository } from './src/data/preferences-repository';
-import type { AppDependencies } from './src/features/dependencies/app-dependencies';
-import { DeviceCameraPreview } from './src/features/explore/device-camera-preview';
-import { DeviceHeadingSensor } from './src/features/heading/device-heading-sensor';
-import { GoogleTileMap } from './src/features/map/google-tile-map';
-import { AppRoot } from './src/features/navigation/app-root';
+} from '@/data/device/device-services';
+import { logError } from '@/data/device/error-log';
+import { expoCameraPermission } from '@/data/device/expo-camera-permission';
+import { createExpoCompassSource } from '@/data/device/expo-compass-source';
+import { expoConnectivity } from '@/data/device/expo-connectivity';
+import { expoLocationSource } from '@/data/device/expo-location-source';
+import { asyncStoragePreferencesRepository } from '@/data/device/preferences-repository';
+import { openDeviceSiteRepository } from '@/data/sqlite/device-site-repository';
+import type { AppDependencies } from '@/features/common/dependencies/app-dependencies';
+import { DeviceHeadingSensor } from '@/features/common/heading/device-heading-sensor';
+import { DeviceCameraPreview } from '@/features/explore/device-camera-preview';
+import { GoogleTileMap } from '@/features/map/google/google-tile-map';
+import { AppRoot } from '@/features/navigation/app-root';
 
 const hasGoogleMapsKey = Constants.expoConfig?.extra?.hasGoogleMapsKey[Platform.OS] === true;
 
 const dependencies: AppDependencies = {
   appVersion: Constants.expoConfig?.version ?? '',
   clock: systemClock,
+  logError,
   createUuid: randomUUID,
   openSiteRepository: openDeviceSiteRepository,
   preferencesRepository: asyncStoragePreferencesRepository,
-  loadBundledDataset,
+  bundledDataset,
+  loadTerrain: loadBundledTerrain,
   datasetClient: createConfiguredDatasetClient(process.env.EXPO_PUBLIC_DATASET_URL),
   connectivity: expoConnectivity,
   locationSource: expoLocationSource,

@@ -3,9 +3,7 @@ const ES_MODULE_PACKAGES = [
   '@react-native.*',
   'expo.*',
   '@expo.*',
-  '@shopify',
   'standard-navigation',
-  'sonner-native',
   'supercluster',
   'kdbush',
   'd3-.*',
@@ -18,6 +16,8 @@ const transformIgnorePatterns = [
   '/node_modules/@react-native/babel-preset/',
 ];
 
+const SOURCE_ALIAS = { '^@/(.*)$': '<rootDir>/src/$1' };
+
 /** jest-expo replaces `fetch` with a stub, so code without React Native runs in plain Node. */
 function createNodeProject(displayName, testMatch) {
   return {
@@ -25,6 +25,7 @@ function createNodeProject(displayName, testMatch) {
     testMatch,
     testEnvironment: 'node',
     testPathIgnorePatterns: ['\\.platform\\.test\\.'],
+    moduleNameMapper: SOURCE_ALIAS,
     transform: { '\\.m?[jt]sx?$': 'babel-jest' },
     transformIgnorePatterns,
   };
@@ -36,7 +37,14 @@ function createPhoneProject(platform, testMatch) {
     testMatch,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     moduleNameMapper: {
+      ...SOURCE_ALIAS,
       // Metro also resolves to this source, whose callbacks Babel turns into worklets.
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
@@ -49,16 +57,18 @@ function createPhoneProject(platform, testMatch) {
 }
 
 const PLATFORM_TESTS = '<rootDir>/tests/**/*.platform.test.{ts,tsx}';
+const ANDROID_TESTS = '**/*.android.test.tsx';
 
 module.exports = {
   testTimeout: 180_000,
   projects: [
-    createNodeProject('node', ['<rootDir>/tests/{domain,data,scripts}/**/*.test.ts']),
+    createNodeProject('node', ['<rootDir>/tests/{domain,data,features,scripts}/**/*.test.ts']),
     createPhoneProject('ios', [
-      '<rootDir>/tests/{features,acceptance}/**/*.test.{ts,tsx}',
+      '<rootDir>/tests/{features,acceptance}/**/*.test.tsx',
       PLATFORM_TESTS,
+      `!${ANDROID_TESTS}`,
     ]),
-    createPhoneProject('android', [PLATFORM_TESTS]),
+    createPhoneProject('android', [PLATFORM_TESTS, ANDROID_TESTS]),
     {
       ...createNodeProject('e2e', ['<rootDir>/tests/e2e/**/*.test.ts']),
       globalSetup: '<rootDir>/tests/support/start-preview.ts',

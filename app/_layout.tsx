@@ -1,5 +1,5 @@
-export { ErrorScreen as ErrorBoundary } from '../src/features/navigation/error-screen';
+export { ErrorScreen as ErrorBoundary } from '@/features/navigation/error-screen';
 export {
   RootLayout as default,
   ROOT_LAYOUT_SETTINGS as unstable_settings,
-} from '../src/features/navigation/root-layout';
+} from '@/features/navigation/root-layout';

@@ -1,1 +1,1 @@
-export { ArrowScreen as default } from '../src/features/arrow/arrow-screen';
+export { ArrowScreen as default } from '@/features/arrow/arrow-screen';

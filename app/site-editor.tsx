@@ -1,1 +1,1 @@
-export { SiteEditorScreen as default } from '../src/features/site-editor/site-editor-screen';
+export { SiteEditorScreen as default } from '@/features/site-editor/site-editor-screen';

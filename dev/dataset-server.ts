@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import { loadBundledDataset } from '../src/data/bundled-dataset';
+import type { Dataset } from '@/domain/dataset/dataset';
 
 const LOOPBACK_HOST = '127.0.0.1';
 const DATASET_PATH = '/dataset.json';
@@ -31,9 +31,8 @@ export async function startLoopbackServer(
   };
 }
 
-/** Serves the bundled rows under a greater version, so the first "Update data" applies them. */
-export function startDatasetServer(port: number): Promise<DatasetServer> {
-  const dataset = loadBundledDataset();
+/** Serves the rows of `dataset` under a greater version, so "Update data" installs them once. */
+export function startDatasetServer(port: number, dataset: Dataset): Promise<DatasetServer> {
   const meta = { ...dataset.meta, version: `${dataset.meta.version}.1` };
   const body = JSON.stringify({ ...dataset, meta });
 

@@ -1,13 +1,19 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
+import { AccessibilityInfo } from 'react-native';
+
+import { AppRoot } from '@/features/navigation/app-root';
 
 import { createPreviewDependencies } from './preview-dependencies';
 import { PreviewShell } from './preview-shell';
 import { simulateTextSize } from './simulated-text-size';
 import { createSimulatorStore, type SimulatorStore } from './simulator-store';
-import { AppRoot } from '../src/features/navigation/app-root';
 
 const SIMULATOR_STORAGE_KEY = 'simulator';
+
+// react-native-web lacks the first method, and resolves the second to `true`.
+AccessibilityInfo.announceForAccessibilityWithOptions = AccessibilityInfo.announceForAccessibility;
+AccessibilityInfo.isScreenReaderEnabled = async () => false;
 
 const options = window.cooeePreviewOptions;
 

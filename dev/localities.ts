@@ -1,6 +1,6 @@
-import type { Coordinates } from '../src/domain/geodesy';
+import type { Coordinates } from '@/domain/geo/geodesy';
 
-/** Real places that each show a different kind of TV coverage. */
+/** Localities that each show a different kind of TV coverage. */
 export const LOCALITIES = {
   Berwick: { latitude: -38.033, longitude: 145.35 },
   Sydney: { latitude: -33.87, longitude: 151.21 },
@@ -11,5 +11,8 @@ export const LOCALITIES = {
   Winton: { latitude: -22.39, longitude: 143.04 },
   'Alice Springs': { latitude: -23.7, longitude: 133.88 },
   Gulgong: { latitude: -32.36, longitude: 149.53 },
+  'Halls Gap': { latitude: -37.143, longitude: 142.528 },
+  Gumeracha: { latitude: -34.824, longitude: 138.886 },
+  Echuca: { latitude: -36.141, longitude: 144.752 },
   Nullarbor: { latitude: -31.45, longitude: 130.9 },
 } satisfies Record<string, Coordinates>;

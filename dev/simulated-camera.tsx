@@ -4,11 +4,12 @@ import { useSharedValue } from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { useStore } from 'zustand';
 
+import { RADIANS_PER_DEGREE } from '@/domain/geo/radians';
+import type { CameraPreviewProps } from '@/features/common/dependencies/camera-preview-props';
+import { BearingAnchor } from '@/features/explore/bearing-anchor';
+import { FIELD_OF_VIEW_DEG } from '@/features/explore/layout/field-of-view';
+
 import type { SimulatorStore } from './simulator-store';
-import { FIELD_OF_VIEW_DEG } from '../src/domain/field-of-view';
-import { RADIANS_PER_DEGREE } from '../src/domain/radians';
-import type { CameraPreviewProps } from '../src/features/dependencies/camera-preview-props';
-import { BearingAnchor } from '../src/features/explore/bearing-anchor';
 
 // The landscape is drawn in degrees: x is the true bearing, and y runs down from the frame's top.
 const LANDSCAPE_HEIGHT_DEG = 80;
@@ -77,7 +78,7 @@ export function createSimulatedCamera(
       [headingDeg],
     );
     useEffect(() => {
-      if (!isAvailable) onError();
+      if (!isAvailable) onError(new Error('isCameraAvailable is false'));
     }, [isAvailable, onError]);
 
     return (

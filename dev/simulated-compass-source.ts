@@ -1,7 +1,8 @@
+import { calculateAngleDifferenceDeg, normaliseAngleDeg } from '@/domain/geo/angle';
+import { type CompassSource, UNRELIABLE_READING } from '@/domain/ports/compass-source';
+
 import { createMagneticHeadingReader } from './simulated-magnetometer';
 import type { SimulatorStore } from './simulator-store';
-import { calculateAngleDifferenceDeg, normaliseAngleDeg } from '../src/domain/angle';
-import type { CompassSource } from '../src/domain/compass';
 
 const READING_INTERVAL_MS = 200;
 const MIN_HEADING_CHANGE_DEG = 2;
@@ -19,10 +20,10 @@ export function createSimulatedCompassSource(simulatorStore: SimulatorStore): Co
 
       const timer = setInterval(() => {
         const { compass, pitchDeg } = simulatorStore.getState();
-        if (!hadPermission) return;
+        if (!hadPermission || compass === 'stalled') return;
         if (compass === 'absent') {
           // Removing the compass from a running simulator is reported as a failed watch.
-          if (previous !== null) listener(null);
+          if (previous !== null) listener(UNRELIABLE_READING);
           previous = null;
           return;
         }

@@ -1,4 +1,7 @@
+import type { AppDependencies } from '@/features/common/dependencies/app-dependencies';
+
 import { createSimulatedCamera } from './simulated-camera';
+import { createSimulatedClock } from './simulated-clock';
 import { createSimulatedCompassSource } from './simulated-compass-source';
 import { createSimulatedHeadingSensor } from './simulated-heading-sensor';
 import { createSimulatedLocationSource } from './simulated-location-source';
@@ -6,18 +9,21 @@ import { createSimulatedConnectivity } from './simulated-network';
 import { createSimulatedPermission } from './simulated-permission';
 import type { SimulatorStore } from './simulator-store';
 import { version } from '../package.json';
-import type { Clock } from '../src/domain/device';
-import type { AppDependencies } from '../src/features/dependencies/app-dependencies';
 
 type StorageDependency =
-  'openSiteRepository' | 'preferencesRepository' | 'loadBundledDataset' | 'datasetClient';
+  | 'logError'
+  | 'openSiteRepository'
+  | 'preferencesRepository'
+  | 'bundledDataset'
+  | 'loadTerrain'
+  | 'datasetClient';
 
 /** The hardware half of `AppDependencies`, for the preview and the tests. */
 export function createSimulatedDevice(
   simulatorStore: SimulatorStore,
-  clock: Clock,
 ): Omit<AppDependencies, StorageDependency> {
   const { setState } = simulatorStore;
+  const clock = createSimulatedClock(simulatorStore);
   return {
     appVersion: version,
     clock,

@@ -1,14 +1,15 @@
 import { type ComponentType, useEffect } from 'react';
 
+import { RADIANS_PER_DEGREE } from '@/domain/geo/radians';
+import type { Attitude } from '@/domain/heading/attitude';
+import type { Clock } from '@/domain/ports/device';
+import type { HeadingSensorProps } from '@/features/common/dependencies/heading-sensor-props';
+
 import { createMagneticHeadingReader } from './simulated-magnetometer';
 import type { SimulatorStore } from './simulator-store';
-import type { Attitude } from '../src/domain/attitude';
-import type { Clock } from '../src/domain/device';
-import { RADIANS_PER_DEGREE } from '../src/domain/radians';
-import type { HeadingSensorProps } from '../src/features/dependencies/heading-sensor-props';
 
-/** A rotation sensor has no sample on the first frames after it is mounted. */
-const START_DELAY_MS = 30;
+/** A rotation sensor reports at a fixed rate, and has no sample on the first frames. */
+const SAMPLE_INTERVAL_MS = 30;
 
 /** The attitude of a phone with no roll. `pitchDeg` is 0 when flat and 90 when upright. */
 export function createAttitude(magneticHeadingDeg: number, pitchDeg: number): Attitude {
@@ -35,15 +36,14 @@ export function createSimulatedHeadingSensor(
 
       function emitSample(): void {
         const { compass, pitchDeg } = simulatorStore.getState();
-        attitude.set(
-          compass === 'absent' ? null : createAttitude(readMagneticHeadingDeg(), pitchDeg),
-        );
+        if (compass === 'absent' || compass === 'stalled') return;
+        attitude.set(createAttitude(readMagneticHeadingDeg(), pitchDeg));
       }
 
-      const startTimer = setTimeout(emitSample, START_DELAY_MS);
+      const timer = setInterval(emitSample, SAMPLE_INTERVAL_MS);
       const unsubscribe = simulatorStore.subscribe(emitSample);
       return () => {
-        clearTimeout(startTimer);
+        clearInterval(timer);
         unsubscribe();
       };
     }, [attitude]);

@@ -1,11 +1,17 @@
+import type { Position } from '@/domain/geo/position';
+import type { LocationSource } from '@/domain/ports/location-source';
+
+import { createSimulatedClock } from './simulated-clock';
 import { createSimulatedPermission } from './simulated-permission';
 import type { SimulatorStore } from './simulator-store';
-import type { LocationSource, Position } from '../src/domain/location';
 
 const FIX_INTERVAL_MS = 1000;
+const FIX_INPUTS = ['position', 'positionAccuracyM', 'clockOffsetMs'] as const;
 
-/** As on Android, a watch fails to start without permission, and goes silent when access is lost. */
+/** As on Android, a watch fails to start without permission, and stops reporting when access is lost. */
 export function createSimulatedLocationSource(simulatorStore: SimulatorStore): LocationSource {
+  const clock = createSimulatedClock(simulatorStore);
+
   function hasPermission(): boolean {
     return simulatorStore.getState().locationPermission === 'granted';
   }
@@ -14,7 +20,8 @@ export function createSimulatedLocationSource(simulatorStore: SimulatorStore): L
     const { position, positionAccuracyM, areLocationServicesEnabled } = simulatorStore.getState();
     if (position === null || !areLocationServicesEnabled || !hasPermission()) return null;
     const { latitude, longitude } = position;
-    return { latitude, longitude, accuracyM: positionAccuracyM, timestampMs: Date.now() };
+    const timestampMs = clock.getCurrentDate().getTime();
+    return { latitude, longitude, accuracyM: positionAccuracyM, timestampMs };
   }
 
   return {
@@ -36,7 +43,7 @@ export function createSimulatedLocationSource(simulatorStore: SimulatorStore): L
 
       const fixTimer = setInterval(emitPosition, FIX_INTERVAL_MS);
       const unsubscribe = simulatorStore.subscribe((state, previousState) => {
-        if (state.position !== previousState.position) emitPosition();
+        if (FIX_INPUTS.some((key) => state[key] !== previousState[key])) emitPosition();
       });
       return () => {
         clearInterval(fixTimer);

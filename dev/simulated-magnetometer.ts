@@ -1,7 +1,8 @@
+import { normaliseAngleDeg } from '@/domain/geo/angle';
+import { calculateDeclinationDeg } from '@/domain/geo/declination';
+import type { Coordinates } from '@/domain/geo/geodesy';
+
 import type { SimulatorStore } from './simulator-store';
-import { normaliseAngleDeg } from '../src/domain/angle';
-import { calculateDeclinationDeg } from '../src/domain/declination';
-import type { Coordinates } from '../src/domain/geodesy';
 
 /** Returns a function that converts the simulator's true heading to what a magnetometer reads. */
 export function createMagneticHeadingReader(

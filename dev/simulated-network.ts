@@ -1,6 +1,8 @@
+import { DatasetUpdateError } from '@/domain/dataset/dataset-update';
+import type { DatasetClient } from '@/domain/ports/dataset-client';
+import type { Connectivity } from '@/domain/ports/device';
+
 import type { SimulatorStore } from './simulator-store';
-import { DatasetUpdateError, type DatasetClient } from '../src/domain/dataset-update';
-import type { Connectivity } from '../src/domain/device';
 
 export function createSimulatedConnectivity(simulatorStore: SimulatorStore): Connectivity {
   return {

@@ -1,5 +1,6 @@
+import type { Permission } from '@/domain/ports/device';
+
 import type { SimulatorStore } from './simulator-store';
-import type { Permission } from '../src/domain/device';
 
 export function createSimulatedPermission(
   simulatorStore: SimulatorStore,

@@ -1,6 +1,6 @@
 import { Dimensions } from 'react-native';
 
-import { getMaxFontScale, TEXT_VARIANTS } from '../src/features/ui/typography';
+import { getMaxFontScale, TEXT_VARIANTS } from '@/features/common/ui/typography';
 
 /** A browser has no system text size, so a style sheet scales each text variant as a phone would. */
 export function simulateTextSize(fontScale: number): void {

@@ -1,11 +1,17 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { formatCoordinates } from '@/features/common/text/format';
+
 import { LOCALITIES } from './localities';
 import type { SimulatorState, SimulatorStore } from './simulator-store';
-import { formatCoordinates } from '../src/domain/format';
 
 const PERMISSION_STATES = ['undetermined', 'granted', 'denied', 'blocked'] as const;
+
+/** `date` in the browser's time zone, as the value of a `datetime-local` input. */
+function formatLocalDateTime(date: Date): string {
+  return new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString().slice(0, 16);
+}
 
 export function SimulatorControls({
   simulatorStore,
@@ -60,6 +66,10 @@ export function SimulatorControls({
       setState({ position: { latitude, longitude } });
   }
 
+  function setClock(localDateTime: string): void {
+    setState({ clockOffsetMs: localDateTime ? Date.parse(localDateTime) - Date.now() : 0 });
+  }
+
   return (
     <>
       {renderSelect(
@@ -76,10 +86,18 @@ export function SimulatorControls({
           onBlur={(event) => setCoordinates(event.target.value)}
         />
       </label>
-      {renderSelect('Position accuracy (m)', 'positionAccuracyM', [8, 50, 500, 2000])}
+      {renderSelect('Position accuracy (m)', 'positionAccuracyM', [8, 50, 500, 2000, 3000])}
+      <label>
+        Clock
+        <input
+          type="datetime-local"
+          defaultValue={formatLocalDateTime(new Date())}
+          onChange={(event) => setClock(event.target.value)}
+        />
+      </label>
       {renderSlider('True heading', 'trueHeadingDeg', 359)}
       {renderSlider('Tilt from flat', 'pitchDeg', 180)}
-      {renderSelect('Compass', 'compass', ['accurate', 'uncalibrated', 'absent'])}
+      {renderSelect('Compass', 'compass', ['accurate', 'uncalibrated', 'stalled', 'absent'])}
       {renderSelect(
         'Location services',
         'areLocationServicesEnabled',

@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Coordinates } from '@/domain/geo/geodesy';
+import type { PermissionState } from '@/domain/ports/device';
+import type { Preferences } from '@/domain/ports/preferences';
+
 import { LOCALITIES } from './localities';
-import type { PermissionState } from '../src/domain/device';
-import type { Coordinates } from '../src/domain/geodesy';
-import type { Preferences } from '../src/domain/preferences';
 
 /** The simulated phone. Every fake in dev/ reads its input from here. */
 export interface SimulatorState {
@@ -14,7 +15,8 @@ export interface SimulatorState {
   trueHeadingDeg: number;
   /** 0 is flat with the screen up; 90 is upright. */
   pitchDeg: number;
-  compass: 'accurate' | 'uncalibrated' | 'absent';
+  /** `stalled`: both heading sensors stop reporting, with no error. */
+  compass: 'accurate' | 'uncalibrated' | 'stalled' | 'absent';
   locationPermission: PermissionState;
   areLocationServicesEnabled: boolean;
   cameraPermission: PermissionState;
@@ -23,6 +25,8 @@ export interface SimulatorState {
   /** The user's answer to the next permission prompt. */
   promptAnswer: 'granted' | 'denied' | 'blocked';
   isOnline: boolean;
+  /** Added to the system time. */
+  clockOffsetMs: number;
 
   // The fakes record the app's effects here.
   hapticPulseCount: number;
@@ -45,6 +49,7 @@ const FRESH_INSTALL: SimulatorState = {
   isCameraAvailable: true,
   promptAnswer: 'granted',
   isOnline: true,
+  clockOffsetMs: 0,
   hapticPulseCount: 0,
   isWakeLockHeld: false,
   settingsOpenCount: 0,

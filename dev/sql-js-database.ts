@@ -1,6 +1,6 @@
 import initSqlJs from 'sql.js';
 
-import type { SqlDatabase, SqlValue } from '../src/data/sql-database';
+import type { SqlDatabase, SqlValue } from '@/data/sqlite/sql-database';
 
 export interface SqlJsDatabase extends SqlDatabase {
   closeAsync(): Promise<void>;

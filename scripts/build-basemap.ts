@@ -1,35 +1,22 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 
-import { csvParse } from 'd3-dsv';
 import type { Position } from 'geojson';
 import { merge, mesh } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
-import { z } from 'zod';
 
+import { projectCoordinates } from '@/features/map/geometry/map-projection';
 import {
   BASEMAP_EXTENT,
   type Basemap,
   type BasemapChunk,
   type BasemapShape,
-} from '../src/domain/basemap';
-import { projectCoordinates } from '../src/domain/map-projection';
-import type { TownRow } from '../src/domain/town';
+} from '@/features/map/offline/basemap';
 
-const SHAPES_PATH = 'assets/data/basemap.json';
-const TOWNS_PATH = 'assets/data/basemap-towns.json';
+const OUTPUT_PATH = 'assets/data/basemap.json';
 const SEGMENTS_PER_CHUNK = 48;
 
 type Layer = GeometryCollection<{ type?: string }>;
 type SourceTopology = Topology<Record<'states' | 'roads' | 'lakes', Layer>>;
-
-const numberCellSchema = z.string().min(1).pipe(z.coerce.number());
-const townSchema = z.object({
-  name: z.string().min(1),
-  state: z.string(),
-  latitude: numberCellSchema,
-  longitude: numberCellSchema,
-  population: numberCellSchema,
-});
 
 function createChunk(positions: Position[]): BasemapChunk {
   const vertices = positions
@@ -85,31 +72,17 @@ function createBasemap(topology: SourceTopology): Basemap {
   };
 }
 
-/** Largest first, which is the order of label placement. */
-function createTownRows(csvText: string): TownRow[] {
-  return csvParse(csvText)
-    .map((row) => townSchema.parse(row))
-    .sort((first, second) => second.population - first.population)
-    .map((town) => [town.name, town.state, town.latitude, town.longitude, town.population]);
-}
-
-function writeAsset(outputPath: string, content: Basemap | TownRow[]): void {
-  const json = `${JSON.stringify(content)}\n`;
-  writeFileSync(outputPath, json);
-  console.log(`Wrote ${outputPath}: ${Buffer.byteLength(json)} bytes`);
-}
-
 function main(): void {
-  const [topologyPath, townsPath] = process.argv.slice(2);
-  if (!topologyPath || !townsPath) {
-    console.error('Usage: npm run basemap:build -- <australia.topojson> <towns.csv>');
+  const [topologyPath] = process.argv.slice(2);
+  if (!topologyPath) {
+    console.error('Usage: npm run basemap:build -- <australia.topojson>');
     process.exitCode = 1;
     return;
   }
   const basemap = createBasemap(JSON.parse(readFileSync(topologyPath, 'utf8')));
-  const townRows = createTownRows(readFileSync(townsPath, 'utf8'));
-  writeAsset(SHAPES_PATH, basemap);
-  writeAsset(TOWNS_PATH, townRows);
+  const json = `${JSON.stringify(basemap)}\n`;
+  writeFileSync(OUTPUT_PATH, json);
+  console.log(`Wrote ${OUTPUT_PATH}: ${Buffer.byteLength(json)} bytes`);
 }
 
 main();

@@ -9,8 +9,8 @@ import {
   MARK_DIAMETER,
   MARK_STROKE_WIDTH,
   TILE_SIZE,
-} from '../src/features/ui/cooee-mark-geometry';
-import { BRAND_THEME } from '../src/features/ui/theme';
+} from '@/features/common/ui/cooee-mark-geometry';
+import { BRAND_THEME } from '@/features/common/ui/theme';
 
 interface IconVariant {
   fileName: string;

@@ -1,7 +1,7 @@
 export interface BundleSummary {
   platform: string;
   sizeBytes: number;
-  /** The source map's `sources`: paths from the repository root, such as `/src/domain/site.ts`. */
+  /** The source map's `sources`: paths from the repository root, such as `/src/domain/sites/site.ts`. */
   modulePaths: string[];
 }
 

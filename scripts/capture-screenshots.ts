@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 
 import type { Browser } from 'playwright-core';
 
-import { assertAccessibleControls } from './preview/control-audit';
+import { findInaccessibleControls } from './preview/control-audit';
 import {
   launchChromium,
   openPreviewPage,
@@ -12,7 +12,7 @@ import {
 } from './preview/preview-page';
 import { startPreviewServer } from './preview/preview-server';
 import { loadScenes } from './scenes/load-scenes';
-import type { Scene } from './scenes/scene';
+import { prepareScene, type Scene } from './scenes/scene';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const ANIMATION_DURATION_MS = 500;
@@ -31,8 +31,7 @@ async function captureScene(
 ): Promise<void> {
   const page = await openPreviewPage(browser, serverUrl, { ...scene, ...VARIANTS[variantName] });
   try {
-    await scene.prepare?.(page);
-    await page.getByText(scene.expectedText).filter({ visible: true }).first().waitFor();
+    await prepareScene(page, scene);
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(ANIMATION_DURATION_MS);
@@ -40,7 +39,10 @@ async function captureScene(
         path: `${OUTPUT_DIRECTORY}/${scene.name}.${variantName}.${colorScheme}.png`,
       });
     }
-    await assertAccessibleControls(page);
+    const controls = await findInaccessibleControls(page);
+    if (controls.length > 0) {
+      throw new Error(`Controls are unlabelled or too small: ${JSON.stringify(controls)}`);
+    }
   } finally {
     await page.close();
   }

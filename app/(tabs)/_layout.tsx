@@ -1,1 +1,1 @@
-export { TabLayout as default } from '../../src/features/navigation/tab-layout';
+export { TabLayout as default } from '@/features/navigation/tab-layout';

@@ -1,1 +1,1 @@
-export { ExploreScreen as default } from '../../src/features/explore/explore-screen';
+export { ExploreScreen as default } from '@/features/explore/explore-screen';

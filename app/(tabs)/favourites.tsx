@@ -1,1 +1,1 @@
-export { FavouritesScreen as default } from '../../src/features/favourites/favourites-screen';
+export { FavouritesScreen as default } from '@/features/favourites/favourites-screen';

@@ -1,1 +1,1 @@
-export { NearbyScreen as default } from '../../src/features/nearby/nearby-screen';
+export { NearbyScreen as default } from '@/features/nearby/nearby-screen';

@@ -1,1 +1,1 @@
-export { SiteDetailScreen as default } from '../../src/features/site-detail/site-detail-screen';
+export { SiteDetailScreen as default } from '@/features/site-detail/site-detail-screen';

@@ -1,1 +1,1 @@
-export { TransmitterDetailScreen as default } from '../../src/features/site-detail/transmitter-detail-screen';
+export { TransmitterDetailScreen as default } from '@/features/site-detail/transmitter-detail-screen';

@@ -12,6 +12,10 @@ export interface CellFormat<Value> {
 /** A comma is accepted only as a thousands separator. */
 const NUMBER_PATTERN = /^(\d+|[1-9]\d{0,2}(,\d{3})+)?(\.\d+)?$/;
 const COORDINATE_PATTERN = /^(\d{1,3})[° ]+(\d{1,2})['′ ]+(\d{1,2}(?:\.\d+)?)["″ ]*([NSEW])$/;
+/** A date cell that has lost its format shows its day count from `SERIAL_DATE_EPOCH_MS`. */
+const SERIAL_DATE_PATTERN = /^\d{5}(\.\d+)?$/;
+const SERIAL_DATE_EPOCH_MS = Date.parse('1899-12-30');
+const MS_PER_DAY = 86_400_000;
 const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(
     ' ',
@@ -27,6 +31,9 @@ function createIsoDate(year = '', month = '', day = ''): string {
 
 /** Lists each way to read `text`: "03/04/2027" is either 3 April or 4 March. */
 function listDateCandidates(text: string): string[] {
+  if (SERIAL_DATE_PATTERN.test(text)) {
+    return [new Date(SERIAL_DATE_EPOCH_MS + Number(text) * MS_PER_DAY).toISOString().slice(0, 10)];
+  }
   const dateText = text.replace(/[T ]\d{1,2}:\d\d(:\d\d(\.\d+)?)?Z?$/, '');
   const parts = dateText.toLowerCase().split(/[-/., ]+/);
   if (parts.length !== 3) return [];

@@ -1,11 +1,14 @@
+import { DATASET_SCHEMA_VERSION, parseDataset, type Dataset } from '@/domain/dataset/dataset';
+import type { Site, Transmitter } from '@/domain/sites/site';
+
 import { readEditionDate } from './edition-date';
 import { readLicenceRow, type LicenceRow } from './licence-row';
+import type { ServiceLicence } from './service-licences';
 import { SHEET_LAYOUTS } from './sheet-layouts';
 import { addShortNames } from './short-name';
+import { addStationNames } from './station-names';
 import { readTable } from './table';
 import { createLabelKey, getSheet, type Sheet } from './workbook';
-import { DATASET_SCHEMA_VERSION, parseDataset, type Dataset } from '../../src/domain/dataset';
-import type { Site, Transmitter } from '../../src/domain/site';
 
 function readLicenceRows(workbook: readonly Sheet[]): LicenceRow[] {
   return SHEET_LAYOUTS.flatMap((layout) => {
@@ -36,7 +39,7 @@ function deduplicateRecords<Value extends { id: string }>(
     const record = getRecord(row);
     const firstRow = firstRowsById.get(record.id) ?? row;
     const firstRecord = getRecord(firstRow);
-    for (const field in record) {
+    for (const field in { ...firstRecord, ...record }) {
       if (record[field] === firstRecord[field]) continue;
       throw new Error(
         `${row.location}: ${field} of ${record.id} is "${record[field]}", ` +
@@ -83,11 +86,15 @@ function createUnnamedSite(
   };
 }
 
-/** The result depends only on the set of rows in `workbook` and on `asOfDate` (YYYY-MM-DD). */
-export function createDataset(workbook: readonly Sheet[], asOfDate: string): Dataset {
+/** The result depends only on the set of rows in each input, and on `asOfDate` (YYYY-MM-DD). */
+export function createDataset(
+  workbook: readonly Sheet[],
+  asOfDate: string,
+  serviceLicences: readonly ServiceLicence[] = [],
+): Dataset {
   const editionDate = readEditionDate(workbook);
   const publishedAt = `${editionDate}T00:00:00.000Z`;
-  const rows = readLicenceRows(workbook).filter(
+  const rows = addStationNames(readLicenceRows(workbook), serviceLicences).filter(
     ({ transmitter }) => !isExpiredSpecialEvent(transmitter, asOfDate),
   );
   const transmitters = deduplicateRecords(rows, (row) => row.transmitter);

@@ -4,14 +4,16 @@ import { createLabelKey, getSheet, type Sheet } from './workbook';
 
 const DATE_LABEL = 'Date extracted';
 
-/** Returns the date that follows the "Date extracted" label in the Introduction sheet. */
+/** Returns the first date to the right of the "Date extracted" label in the Introduction sheet. */
 export function readEditionDate(workbook: readonly Sheet[]): string {
   const sheet = getSheet(workbook, 'Introduction');
   for (const [rowIndex, cells] of sheet.rows.entries()) {
-    const [label = '', text = ''] = cells.filter((cell) => cell !== '');
-    if (createLabelKey(label) !== createLabelKey(DATE_LABEL)) continue;
-    const editionDate = DATE.parse(text);
+    const labelIndex = cells.map(createLabelKey).indexOf(createLabelKey(DATE_LABEL));
+    if (labelIndex === -1) continue;
+    const valueCells = cells.slice(labelIndex + 1).filter((cell) => cell !== '');
+    const editionDate = valueCells.map(DATE.parse).find((date) => date !== undefined);
     if (editionDate === undefined) {
+      const text = valueCells.join(', ');
       const location = formatRowLocation(sheet, rowIndex);
       throw new Error(`${location}: "${DATE_LABEL}" is "${text}", expected ${DATE.description}`);
     }

@@ -1,5 +1,9 @@
 import { createHash } from 'node:crypto';
 
+import { getBand, getFrequencyUnit, KHZ_PER_UNIT } from '@/domain/sites/frequency-bands';
+import { expandMountAbbreviation } from '@/domain/sites/place-name';
+import type { Polarisation, Site, Transmitter, TransmitterType } from '@/domain/sites/site';
+
 import {
   AMOUNT,
   createEnumFormat,
@@ -14,15 +18,14 @@ import {
 import { COLUMNS, type SheetLayout } from './sheet-layouts';
 import type { TableRow } from './table';
 import { findTvNetwork } from './tv-networks';
-import { getBand, getFrequencyUnit, KHZ_PER_UNIT } from '../../src/domain/frequency-bands';
-import { expandMountAbbreviation } from '../../src/domain/place-name';
-import type { Polarisation, Site, Transmitter, TransmitterType } from '../../src/domain/site';
 
 export interface LicenceRow {
   /** The sheet name and row number, for error messages. */
   location: string;
   site: Pick<Site, 'id' | 'latitude' | 'longitude' | 'state'> & { officialName: string };
   transmitter: Transmitter;
+  /** The number of the broadcasting service licence. */
+  bslNumber: number | null;
 }
 
 const MODE = createEnumFormat<TransmitterType>({
@@ -127,5 +130,10 @@ export function readLicenceRow(row: TableRow, layout: SheetLayout): LicenceRow {
     longitude: row.readRequired(COLUMNS.longitude, LONGITUDE),
     state: row.readOptional(COLUMNS.state, UPPER_CASE_TEXT),
   };
-  return { location: row.location, site, transmitter: readTransmitter(row, layout, site.id) };
+  return {
+    location: row.location,
+    site,
+    transmitter: readTransmitter(row, layout, site.id),
+    bslNumber: row.readOptional(COLUMNS.bslNumber, INTEGER),
+  };
 }

@@ -1,13 +1,13 @@
-import { convertToTitleCase } from '../../src/domain/place-name';
+import { convertToTitleCase } from '@/domain/sites/place-name';
 
 /** The parts of "<owner> <structure> <address> <LOCALITY>" that can name a site. */
 export interface OfficialNameParts {
   locality: string | null;
   /** The text between the structure and the locality. */
   address: string;
-  /** The mountain that the address puts the mast on. */
+  /** The mountain that the address puts the site on. */
   mountain: string | null;
-  /** The position of the mast relative to `locality`. */
+  /** The position of the site relative to `locality`. */
   offset: { distanceKm: number; direction: string } | null;
 }
 
@@ -23,7 +23,7 @@ const NAMED_MOUNT = /\bMount (?:St )?[A-Z][A-Za-z'-]+/g;
 /** Before "Mount X", these words make it a reference point or part of a road's name. */
 const REFERENCE_PREFIX = /(?:\b(?:of|from|near|lower|cnr|and)|[&-]) ?$/i;
 /** After "Mount X", these words make it a road or an establishment named after the mountain. */
-const NAMESAKE_SUFFIX =
+const NON_MOUNTAIN_SUFFIX =
   /^ (?:\w+ (?:Mine|Minesite|Operations?)|Rd|Road|St|Street|Dr|Drv|Drive|Ave|Avenue|Hwy|Highway|Lane|Way|Track|Mines?|Minesite|Mining|Pit|Village|Camp|Station|Homestead|Community|Hospital|School|Shire|Council|Cemetery|Golf)\b/i;
 /** An address that starts with a summit: "Little Duval Mountain", but not "Rifle Range Road". */
 const LEADING_SUMMIT = /^(?:[A-Z][a-z]+ ){1,2}?(?:Mountain|Peak|Knob|Range)\b(?! (?:Rd|Road|of)\b)/;
@@ -34,7 +34,7 @@ function findNamedMount(text: string): string | undefined {
   return [...text.matchAll(NAMED_MOUNT)].find(
     ({ 0: name, index }) =>
       !REFERENCE_PREFIX.test(text.slice(0, index)) &&
-      !NAMESAKE_SUFFIX.test(text.slice(index + name.length)),
+      !NON_MOUNTAIN_SUFFIX.test(text.slice(index + name.length)),
   )?.[0];
 }
 

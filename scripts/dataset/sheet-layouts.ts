@@ -1,8 +1,10 @@
+import type { Transmitter, TransmitterType } from '@/domain/sites/site';
+
 import type { Column } from './table';
-import type { Transmitter, TransmitterType } from '../../src/domain/site';
 
 export const COLUMNS = {
   areaServed: ['Area Served'],
+  bslNumber: ['BSL'],
   callSign: ['Callsign'],
   channel: ['Channel'],
   erp: ['Maximum ERP (W)', 'ERP (W)'],
@@ -51,6 +53,7 @@ const COMMON_COLUMNS = [
   COLUMNS.latitude,
   COLUMNS.longitude,
   COLUMNS.state,
+  COLUMNS.bslNumber,
   COLUMNS.licenceArea,
 ];
 const VHF_UHF_COLUMNS = [...COMMON_COLUMNS, COLUMNS.frequencyMhz, COLUMNS.erp, COLUMNS.status];

@@ -1,6 +1,7 @@
+import { calculateDistanceKm, type Coordinates } from '@/domain/geo/geodesy';
+import { describeAreaServed } from '@/domain/sites/regulator-codes';
+
 import { parseOfficialName, type OfficialNameParts } from './official-name';
-import { calculateDistanceKm, type Coordinates } from '../../src/domain/geodesy';
-import { describeAreaServed } from '../../src/domain/regulator-codes';
 
 interface UnnamedSite extends Coordinates {
   officialName: string;
@@ -9,11 +10,11 @@ interface UnnamedSite extends Coordinates {
 
 type ParsedSite = UnnamedSite & OfficialNameParts;
 
-/** A mast that is nearer than this to its locality is named without its offset. */
+/** A site that is nearer than this to its locality is named without its offset. */
 const MINIMUM_OFFSET_KM = 10;
 /** A longer reference point is a landmark joined to a district: "MOUNT MARSH MULGA DOWNS". */
 const MAXIMUM_TOWN_WORD_COUNT = 2;
-/** Masts within this distance stand on the same summit. */
+/** Sites within this distance are on the same summit. */
 const SUMMIT_RADIUS_KM = 0.3;
 /** Captures the mine, without its base station or pit, from a site's only area served. */
 const MINE_AREA = /^(?:RBS\d+ )?([^,]+?) Min(?:e|esite|ing)\b[^,]*$/i;
@@ -33,7 +34,7 @@ function findMineName(site: ParsedSite): string | null {
   return describeAreaServed(`${mine} Mine`);
 }
 
-/** Often only one of a summit's masts has the mountain in its address. */
+/** Often only one of a summit's sites has the mountain in its address. */
 function findSummitName(site: ParsedSite, neighbours: readonly ParsedSite[]): string | null {
   const neighbour = neighbours.find(
     ({ mountain, locality }) => mountain !== null && locality === site.locality,
@@ -41,7 +42,7 @@ function findSummitName(site: ParsedSite, neighbours: readonly ParsedSite[]): st
   return site.mountain ?? neighbour?.mountain ?? null;
 }
 
-/** "Knights Hill WOLLONGONG" is on Knights Hill, because the next mast is at KNIGHTS HILL. */
+/** "Knights Hill WOLLONGONG" is on Knights Hill, because an adjacent site is at KNIGHTS HILL. */
 function findLandmarkName(site: ParsedSite, neighbours: readonly ParsedSite[]): string | null {
   const neighbour = neighbours.find(
     ({ locality }) =>
@@ -75,7 +76,7 @@ function createShortName(site: ParsedSite, allSites: readonly ParsedSite[]): str
   );
 }
 
-/** Adds the short `name` that locals use. Where two neighbours name a summit, the first wins. */
+/** Adds the short `name` that locals use. Where two neighbours name a summit, the first applies. */
 export function addShortNames<Value extends UnnamedSite>(
   sites: readonly Value[],
 ): (Value & { name: string })[] {

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import { csvParseRows } from 'd3-dsv';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 
@@ -41,6 +42,20 @@ export async function readWorkbook(workbookPath: string): Promise<Sheet[]> {
     name: sheet,
     rows: data.map((cells) => cells.map(convertCellToText)),
   }));
+}
+
+/** Reads a UTF-8, comma-separated file as one sheet, named `csvPath`. */
+export async function readCsvSheet(csvPath: string): Promise<Sheet> {
+  const text = await readFile(csvPath)
+    .then((bytes) => new TextDecoder('utf-8', { fatal: true }).decode(bytes))
+    .catch((error: Error) => {
+      throw new Error(`Cannot read "${csvPath}" as a UTF-8 CSV file: ${error.message}`);
+    });
+  const separator = /[,;\t|]/.exec(text)?.[0] ?? ',';
+  if (separator !== ',') {
+    throw new Error(`"${csvPath}" has the separator ${JSON.stringify(separator)}, expected ","`);
+  }
+  return { name: csvPath, rows: csvParseRows(text, (cells) => cells.map(convertCellToText)) };
 }
 
 export function getSheet(workbook: readonly Sheet[], sheetName: string): Sheet {

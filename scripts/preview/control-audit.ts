@@ -1,12 +1,14 @@
 import type { Page } from 'playwright-core';
 
-import { TOUCH_TARGET } from '../../src/features/ui/theme';
+import { TOUCH_TARGET } from '@/features/common/ui/theme';
 
 const CONTROL_SELECTOR =
   'button, input, textarea, [role=button], [role=checkbox], [role=link], [role=radio], [role=switch], [role=tab]';
 
-/** Throws if a visible control has no label, or is smaller than `TOUCH_TARGET`. */
-export async function assertAccessibleControls(page: Page): Promise<void> {
+type Control = Pick<HTMLElement, 'ariaLabel' | 'textContent' | 'offsetWidth' | 'offsetHeight'>;
+
+/** The visible controls that have no label, or are smaller than `TOUCH_TARGET`. */
+export async function findInaccessibleControls(page: Page): Promise<Control[]> {
   const controls = await page
     .locator(CONTROL_SELECTOR)
     .filter({ visible: true })
@@ -18,13 +20,8 @@ export async function assertAccessibleControls(page: Page): Promise<void> {
         offsetHeight,
       })),
     );
-  const invalidControls = controls.filter(
+  return controls.filter(
     ({ ariaLabel, offsetWidth, offsetHeight }) =>
       !ariaLabel || Math.min(offsetWidth, offsetHeight) < TOUCH_TARGET,
   );
-  if (invalidControls.length > 0) {
-    throw new Error(
-      `Controls lack a label or a ${TOUCH_TARGET}-point target: ${JSON.stringify(invalidControls)}`,
-    );
-  }
 }

@@ -1,25 +1,36 @@
 import type { Locator, Page } from 'playwright-core';
 
 const DRAG_STEP_COUNT = 12;
+const DRAG_STEP_SECONDS = 0.016;
 
 /** Stars the first Nearby search result for each of `siteNames`, then opens Favourites. */
 export async function addFavourites(page: Page, siteNames: readonly string[]): Promise<void> {
   for (const siteName of siteNames) {
     await page.getByRole('searchbox').fill(siteName);
-    await page.getByRole('button', { name: `Nearest match: ${siteName}` }).waitFor();
     await page
-      .getByRole('button', { name: `Add ${siteName} to favourites` })
+      .getByTestId('site-row')
       .first()
+      .getByRole('button', { name: `Add ${siteName} to favourites` })
       .click();
     await page.getByRole('button', { name: `Remove ${siteName} from favourites` }).waitFor();
   }
   await page.getByRole('tab', { name: 'Favourites' }).click();
-  await page.getByText('Tap a site to point to it').waitFor();
+  await page.getByText('Swipe left to remove').waitFor();
 }
 
 export function getFavouriteRows(page: Page): Locator {
   const heading = page.getByRole('heading', { name: 'Favourites', exact: true });
   return page.getByTestId('screen').filter({ has: heading }).getByTestId('site-row');
+}
+
+/**
+ * A swipeable row ignores a drag that starts before `onLayout` has reported its width.
+ * react-native-web calls `onLayout` from a timer, and Chromium runs input events ahead of timers.
+ */
+export async function waitForOnLayout(row: Locator): Promise<void> {
+  // A trial tap waits for the frame that queues that timer, and timers run in order.
+  await row.tap({ trial: true });
+  await row.evaluate(() => new Promise((resolve) => setTimeout(resolve, 0)));
 }
 
 /** Drags a finger from near a favourite's right edge by `offsetX`. The returned function lifts it. */
@@ -29,17 +40,27 @@ export async function dragFavourite(
   offsetX: number,
 ): Promise<() => Promise<unknown>> {
   const row = getFavouriteRows(page).filter({ hasText: siteName });
-  // A trial tap only waits until the row is laid out and can receive touches.
-  await row.tap({ trial: true });
+  await waitForOnLayout(row);
   const bounds = await row.boundingBox();
   if (!bounds) throw new Error(`The row for siteName "${siteName}" is not visible`);
   const x = bounds.x + bounds.width * 0.8;
   const y = bounds.y + bounds.height / 2;
   const session = await page.context().newCDPSession(page);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
-  for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
-    const touchPoints = [{ x: x + (offsetX * step) / DRAG_STEP_COUNT, y }];
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+  const startSeconds = Date.now() / 1000;
+
+  // Fixed timestamps make the velocity, which counts towards the threshold, independent of load.
+  function sendTouch(
+    type: 'touchStart' | 'touchMove' | 'touchEnd',
+    step: number,
+  ): Promise<unknown> {
+    return session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: type === 'touchEnd' ? [] : [{ x: x + (offsetX * step) / DRAG_STEP_COUNT, y }],
+      timestamp: startSeconds + step * DRAG_STEP_SECONDS,
+    });
   }
-  return () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+  await sendTouch('touchStart', 0);
+  for (let step = 1; step <= DRAG_STEP_COUNT; step++) await sendTouch('touchMove', step);
+  return () => sendTouch('touchEnd', DRAG_STEP_COUNT + 1);
 }

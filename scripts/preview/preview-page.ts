@@ -3,9 +3,10 @@ import path from 'node:path';
 
 import { chromium, type Browser, type Page } from 'playwright-core';
 
+import type { Preferences } from '@/domain/ports/preferences';
+
 import type { PreviewOptions } from '../../dev/preview-options';
 import type { SimulatorState } from '../../dev/simulator-store';
-import type { Preferences } from '../../src/domain/preferences';
 
 const ACTION_TIMEOUT_MS = 45_000;
 
@@ -46,20 +47,19 @@ function findChromium(): string {
   return executablePath;
 }
 
-export function launchChromium(): Promise<Browser> {
+export function launchChromium(extraArguments: readonly string[] = []): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
-    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none', ...extraArguments],
   });
 }
 
-/** Opens the app, with empty storage, in a browser context of its own. */
-export async function openPreviewPage(
+/** A blank page, with empty storage, in a browser context of its own. */
+export async function createPreviewPage(
   browser: Browser,
-  serverUrl: string,
-  options: PageOptions,
+  options: Omit<PageOptions, 'route'>,
 ): Promise<Page> {
-  const { route = '/', preferences, phone = STANDARD_PHONE, ...previewOptions } = options;
+  const { preferences, phone = STANDARD_PHONE, ...previewOptions } = options;
   const { width, height, insets } = phone;
   const page = await browser.newPage({
     viewport: { width, height },
@@ -84,8 +84,27 @@ export async function openPreviewPage(
       preferences: { hasCompletedOnboarding: true, ...preferences },
     },
   );
-  await page.goto(serverUrl + route);
-  await page.getByTestId('screen').filter({ visible: true }).first().waitFor();
+  return page;
+}
+
+export function waitForDatasetWrite(page: Page): Promise<void> {
+  return page.evaluate(() => window.cooeeDatasetWrite);
+}
+
+export async function openPreviewPage(
+  browser: Browser,
+  serverUrl: string,
+  { route = '/', ...options }: PageOptions,
+): Promise<Page> {
+  const page = await createPreviewPage(browser, options);
+  try {
+    await page.goto(serverUrl + route);
+    await page.getByTestId('screen').filter({ visible: true }).first().waitFor();
+    await waitForDatasetWrite(page);
+  } catch (error) {
+    await page.close();
+    throw error;
+  }
   return page;
 }
 

@@ -25,7 +25,14 @@ export const scenes: Scene[] = [
     preferences: { exploreTypes: ['DTV'], exploreRadiusKm: 25 },
   }),
   createScene('explore-crowded', 'Best for TV', IN_CENTRAL_SYDNEY),
-  createScene('explore-shared-label', 'masts around', {
+  createScene('explore-beyond-radius', 'Mount Alexander', {
+    simulatorState: { position: LOCALITIES.Echuca, trueHeadingDeg: 200 },
+  }),
+  createScene('explore-best-off-screen', 'TV +', {
+    ...IN_CENTRAL_SYDNEY,
+    simulatorState: { position: LOCALITIES.Sydney, trueHeadingDeg: 260 },
+  }),
+  createScene('explore-shared-label', 'sites around', {
     prepare: createButtonPress('Best for TV'),
   }),
   createScene('explore-overflow-list', 'ahead', {
@@ -55,6 +62,14 @@ export const scenes: Scene[] = [
   createScene('explore-no-compass', 'No compass', { simulatorState: { compass: 'absent' } }),
   createScene('explore-calibrate', 'Calibrate compass', {
     simulatorState: { compass: 'uncalibrated' },
+  }),
+  createScene('explore-calibrate-remedy', 'figure eight', {
+    simulatorState: { compass: 'uncalibrated' },
+    prepare: createButtonPress('Calibrate compass'),
+  }),
+  createScene('explore-no-tv', 'No TV transmitter in range', {
+    simulatorState: { position: LOCALITIES.Nullarbor },
+    preferences: { exploreTypes: ['DTV'] },
   }),
   createScene('explore-flat', 'Point the camera at the horizon', {
     simulatorState: { pitchDeg: 0 },

@@ -30,6 +30,17 @@ export const scenes: Scene[] = [
     expectedText: 'Undo',
   }),
   createListScene({
+    name: 'favourites-chosen-origin',
+    prepare: async (page) => {
+      await page.getByRole('tab', { name: 'Nearby' }).click();
+      await page.getByRole('button', { name: 'Measure from' }).click();
+      await page.getByRole('searchbox', { name: 'Search towns' }).fill('Halls Gap');
+      await page.getByRole('dialog').getByRole('button', { name: 'Halls Gap' }).first().click();
+      await page.getByRole('tab', { name: 'Favourites' }).click();
+    },
+    expectedText: 'Tap a site to see its details',
+  }),
+  createListScene({
     name: 'favourites-location-off',
     prepare: async (page) => {
       await setSimulatorState(page, { locationPermission: 'blocked' });

@@ -9,21 +9,39 @@ async function pressButton(page: Page, name: string | RegExp, pressCount = 1): P
   }
 }
 
+/** `click` would scroll the map's clipped container to a marker that is still moving into view. */
+export function pressMarker(page: Page, name: RegExp): Promise<void> {
+  return page.getByRole('button', { name }).dispatchEvent('click');
+}
+
 async function selectResult(page: Page, query: string, name: RegExp): Promise<void> {
   await page.getByLabel('Search the map').fill(query);
   await page
-    .getByRole('heading', { name: /^(Sites|Towns)$/ })
+    .getByRole('heading', { name: /^(Sites|Places)/ })
     .first()
     .waitFor();
   await pressButton(page, name);
 }
 
-function selectMountDandenong(page: Page): Promise<void> {
-  return selectResult(page, 'Mount Dandenong', /^Mount Dandenong, .*Digital TV/);
+export function chooseLocality(page: Page, name: string): Promise<void> {
+  return selectResult(page, name, new RegExp(`^${name}, [A-Z]+ \\d{4}`));
 }
 
-async function addSiteByLongPress(page: Page): Promise<void> {
-  await page.getByTestId('offline-map').hover({ position: { x: 90, y: 240 } });
+function selectMountDandenong(page: Page): Promise<void> {
+  return selectResult(page, 'Mount Dandenong', /^Mount Dandenong, .* TV\b/);
+}
+
+async function panMap(page: Page): Promise<void> {
+  await page.getByRole('button', { name: /best TV site$/ }).waitFor();
+  await page.mouse.move(80, 260);
+  await page.mouse.down();
+  await page.mouse.move(240, 380, { steps: 4 });
+  await page.mouse.up();
+}
+
+export async function addSiteByLongPress(page: Page): Promise<void> {
+  await pressButton(page, 'Zoom in', 3);
+  await page.getByTestId('offline-map').hover({ position: { x: 90, y: 320 } });
   await page.mouse.down();
   await page.waitForURL(/site-editor/);
   await page.mouse.up();
@@ -31,28 +49,51 @@ async function addSiteByLongPress(page: Page): Promise<void> {
   await page.getByRole('radio', { name: 'FM' }).click();
   await page.getByRole('textbox', { name: 'Frequency' }).fill('99.9');
   await pressButton(page, 'Save');
-  await pressButton(page, 'Hill test custom pin');
+  await pressMarker(page, /^Hill test custom pin/);
 }
 
 const mapScenes: Scene[] = [
-  { name: 'map-regional', expectedText: 'TV at map centre' },
+  { name: 'map-regional', expectedText: 'TV at Berwick' },
+  {
+    name: 'map-city',
+    simulatorState: { position: LOCALITIES.Sydney },
+    prepare: (page) => pressButton(page, 'Zoom in', 2),
+    expectedText: 'TV at Sydney',
+  },
+  { name: 'map-type-filter', preferences: { listTypes: ['AM'] }, expectedText: 'TV at Berwick' },
+  { name: 'map-panned', prepare: panMap, expectedText: 'Check TV here' },
+  {
+    name: 'map-crosshair-origin',
+    prepare: async (page) => {
+      await panMap(page);
+      await pressButton(page, 'Check TV here');
+    },
+    expectedText: 'TV at Pin near',
+  },
+  {
+    name: 'map-station',
+    prepare: (page) => selectResult(page, 'triple j', /^Mount Dandenong, /),
+    expectedText: 'triple j 107.5 MHz',
+  },
   {
     name: 'map-callout',
-    prepare: async (page) => {
-      await selectMountDandenong(page);
-      await pressButton(page, 'Zoom out', 2);
-    },
+    prepare: (page) => pressMarker(page, /best TV site$/),
     expectedText: 'Point to site',
   },
   {
     name: 'map-hill',
     prepare: async (page) => {
+      await pressButton(page, 'Zoom in', 7);
       await selectMountDandenong(page);
-      await pressButton(page, 'Zoom in', 5);
     },
     expectedText: '200 m',
   },
-  { name: 'map-country', simulatorState: { position: null }, expectedText: 'TV at map centre' },
+  { name: 'map-country', simulatorState: { position: null }, expectedText: 'Melbourne' },
+  {
+    name: 'map-country-located',
+    prepare: (page) => pressButton(page, 'Zoom out', 4),
+    expectedText: 'Brisbane',
+  },
   {
     name: 'map-state',
     prepare: (page) => pressButton(page, 'Zoom out', 3),
@@ -62,7 +103,12 @@ const mapScenes: Scene[] = [
   {
     name: 'map-search',
     prepare: (page) => page.getByLabel('Search the map').fill('Bundaberg'),
-    expectedText: 'Towns',
+    expectedText: 'Places',
+  },
+  {
+    name: 'map-search-correction',
+    prepare: (page) => page.getByLabel('Search the map').fill('Mt Sugerloaf'),
+    expectedText: 'Did you mean',
   },
   {
     name: 'map-search-empty',
@@ -71,38 +117,42 @@ const mapScenes: Scene[] = [
   },
   {
     name: 'map-town',
-    prepare: (page) => selectResult(page, 'Bundaberg', /^Bundaberg, town/),
-    expectedText: 'Mount Goonaneman',
+    prepare: (page) => chooseLocality(page, 'Halls Gap'),
+    expectedText: 'TV at Halls Gap',
+  },
+  {
+    name: 'map-town-outback',
+    prepare: (page) => chooseLocality(page, 'Winton'),
+    expectedText: 'TV at Winton',
   },
   {
     name: 'map-tv-choices',
-    prepare: (page) => pressButton(page, 'TV at map centre'),
-    expectedText: 'Best first',
+    prepare: (page) => pressButton(page, /^TV at/),
+    expectedText: 'Horizontal',
   },
   {
     name: 'map-tv-choice-selected',
     prepare: async (page) => {
-      await selectResult(page, 'Bundaberg', /^Bundaberg, town/);
-      await pressButton(page, 'TV at map centre');
-      await pressButton(page, /^Mount Goonaneman, /);
+      await chooseLocality(page, 'Echuca');
+      await pressMarker(page, /^Mount Alexander pin/);
     },
-    expectedText: 'Point to site',
+    expectedText: 'from Echuca',
   },
   {
     name: 'map-no-tv',
     simulatorState: { position: LOCALITIES.Nullarbor },
-    prepare: (page) => pressButton(page, 'TV at map centre'),
+    prepare: (page) => pressButton(page, /^TV at/),
     expectedText: 'VAST',
   },
   {
     name: 'map-coincident-masts',
     route: '/map?siteId=acma-10044210',
-    prepare: (page) => pressButton(page, '1 more site'),
+    prepare: (page) => pressMarker(page, /^1 more site/),
     expectedText: 'at this spot',
   },
   {
     name: 'map-key',
-    prepare: (page) => pressButton(page, 'Offline map'),
+    prepare: (page) => pressButton(page, 'Map key'),
     expectedText: 'Custom site',
   },
   {

@@ -10,3 +10,9 @@ export interface Scene extends PageOptions {
   /** Text that appears once the state is reached. */
   expectedText: string;
 }
+
+/** Takes a `page` that was opened with the options of `scene` to that scene's state. */
+export async function prepareScene(page: Page, scene: Scene): Promise<void> {
+  await scene.prepare?.(page);
+  await page.getByText(scene.expectedText).filter({ visible: true }).first().waitFor();
+}

@@ -1,14 +1,20 @@
 import type { Page, Route } from 'playwright-core';
 
+import { bundledDataset } from '@/data/assets/bundled-dataset';
+import type { Dataset } from '@/domain/dataset/dataset';
+
 import type { Scene } from './scene';
-import { loadBundledDataset } from '../../src/data/bundled-dataset';
-import type { Dataset } from '../../src/domain/dataset';
 import { addFavourites } from '../preview/favourite-actions';
 
-/** The bundled dataset under a greater version, without the sites named in `removedNames`. */
-function createNewerDataset(removedNames: readonly string[] = []): Dataset {
-  const dataset = loadBundledDataset();
-  const sites = dataset.sites.filter(({ name }) => !removedNames.includes(name));
+const MS_PER_YEAR = 365 * 86_400_000;
+const CHANGED_SITE_NAMES = ['Selby', 'Arthurs Seat', 'Upwey'];
+
+/** The bundled dataset under a greater version, without Selby and with Arthurs Seat renamed. */
+function createNewerDataset(): Dataset {
+  const dataset = bundledDataset.loadDataset();
+  const sites = dataset.sites
+    .filter(({ name }) => name !== 'Selby')
+    .map((site) => (site.name === 'Arthurs Seat' ? { ...site, name: 'Wonga Peak' } : site));
   const siteIds = new Set(sites.map(({ id }) => id));
   const transmitters = dataset.transmitters.filter(({ siteId }) => siteIds.has(siteId));
   const meta = {
@@ -24,13 +30,46 @@ function pressButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
-async function updateData(page: Page, answerRequest: (route: Route) => unknown): Promise<void> {
-  await page.route('http://127.0.0.1:*/dataset.json', answerRequest);
+async function updateData(page: Page, handleRequest: (route: Route) => unknown): Promise<void> {
+  await page.route('http://127.0.0.1:*/dataset.json', handleRequest);
   await pressButton(page, 'Update data');
+}
+
+/** Playwright cannot send part of a body, so this replaces the page's `fetch`. */
+async function startUnfinishedDownload(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    const { readable, writable } = new TransformStream();
+    void writable.getWriter().write(new Uint8Array(1_400_000));
+    window.fetch = async () => new Response(readable, { headers: { 'Content-Length': '3500000' } });
+  });
+  await pressButton(page, 'Update data');
+}
+
+async function updateWithChangedFavourites(page: Page): Promise<void> {
+  await addFavourites(page, CHANGED_SITE_NAMES);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await updateData(page, (route) => route.fulfill({ json: createNewerDataset() }));
 }
 
 function createScene(name: string, expectedText: string, prepare?: Scene['prepare']): Scene {
   return { name, route: '/settings', prepare, expectedText };
+}
+
+/** Saves a custom site, then presses `buttonName` in Settings. */
+function createCustomSiteScene(name: string, buttonName: string, expectedText: string): Scene {
+  return {
+    name,
+    route: '/site-editor?latitude=-38.1&longitude=145.3',
+    prepare: async (page) => {
+      await page.getByRole('textbox', { name: 'Name' }).fill('Hill test');
+      await page.getByRole('radio', { name: 'FM' }).click();
+      await page.getByRole('textbox', { name: 'Frequency' }).fill('99.9');
+      await pressButton(page, 'Save');
+      await page.getByRole('tab', { name: 'Settings' }).click();
+      await pressButton(page, buttonName);
+    },
+    expectedText,
+  };
 }
 
 export const scenes: Scene[] = [
@@ -39,38 +78,41 @@ export const scenes: Scene[] = [
     page.getByLabel('App version').scrollIntoViewIfNeeded(),
   ),
   createScene('settings-privacy', 'Your location', (page) => pressButton(page, 'Privacy')),
-  createScene('settings-credits', 'Commonwealth', (page) => pressButton(page, 'Data credits')),
-  createScene('settings-updating', 'Connecting', (page) => updateData(page, () => {})),
+  createScene('settings-credits', 'Broadcast Transmitter Data', (page) =>
+    pressButton(page, 'Data credits'),
+  ),
+  {
+    ...createScene('settings-old-data', 'over a year old'),
+    simulatorState: { clockOffsetMs: MS_PER_YEAR },
+  },
+  createScene('settings-connecting', 'Connecting', (page) => updateData(page, () => {})),
+  createScene('settings-downloading', 'Downloaded 1.4 MB of 3.5 MB', startUnfinishedDownload),
   createScene('settings-update-failed', 'Check your internet connection', (page) =>
     updateData(page, (route) => route.abort()),
   ),
-  createScene('settings-updated', 'Transmitter data updated', (page) =>
-    updateData(page, (route) => route.fulfill({ json: createNewerDataset() })),
+  createScene('settings-sign-in-page', 'sign-in page', (page) =>
+    updateData(page, (route) => route.fulfill({ status: 511 })),
   ),
   createScene('settings-up-to-date', 'is up to date', (page) =>
-    updateData(page, (route) => route.fulfill({ json: loadBundledDataset() })),
+    updateData(page, (route) => route.fulfill({ json: bundledDataset.loadDataset() })),
   ),
   {
-    name: 'settings-delete-custom-sites',
-    route: '/site-editor?latitude=-38.1&longitude=145.3',
-    prepare: async (page) => {
-      await page.getByRole('textbox', { name: 'Name' }).fill('Hill test');
-      await page.getByRole('radio', { name: 'FM' }).click();
-      await page.getByRole('textbox', { name: 'Frequency' }).fill('99.9');
-      await pressButton(page, 'Save');
-      await page.getByRole('tab', { name: 'Settings' }).click();
-      await pressButton(page, 'Delete all custom sites');
-    },
-    expectedText: 'Delete 1 custom site',
+    name: 'settings-updated',
+    prepare: updateWithChangedFavourites,
+    expectedText: 'Transmitter data updated',
   },
   {
-    name: 'settings-removed-favourites',
+    name: 'favourites-changed',
     prepare: async (page) => {
-      const siteNames = ['Selby', 'Upwey'];
-      await addFavourites(page, siteNames);
-      await page.getByRole('tab', { name: 'Settings' }).click();
-      await updateData(page, (route) => route.fulfill({ json: createNewerDataset(siteNames) }));
+      await updateWithChangedFavourites(page);
+      await page.getByRole('tab', { name: 'Favourites' }).click();
     },
-    expectedText: '2 favourites were removed',
+    expectedText: 'Arthurs Seat is now Wonga Peak',
   },
+  createCustomSiteScene('settings-custom-sites', 'Added by you', 'Hill test'),
+  createCustomSiteScene(
+    'settings-delete-custom-sites',
+    'Delete all custom sites',
+    'Delete 1 custom site',
+  ),
 ];

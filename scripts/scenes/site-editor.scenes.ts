@@ -1,5 +1,7 @@
 import type { Page } from 'playwright-core';
 
+import { MAX_TRANSMITTER_COUNT } from '@/domain/custom-site/site-form';
+
 import type { Scene } from './scene';
 import { LOCALITIES } from '../../dev/localities';
 
@@ -62,6 +64,31 @@ export const scenes: Scene[] = [
     SAVE,
   ]),
   createScene('missing-minus', 'north of the equator', [fillField('Latitude', '34.2, 151.0')]),
+  createScene('confirm-latitude', 'Is this site in Australia?', [
+    ...FILL_SITE,
+    fillField('Latitude', '38.0'),
+    SAVE,
+  ]),
+  createScene('channel', 'RF 28 · 529.5 MHz', [fillField('Frequency', '28')]),
+  createScene('block', 'Block 9A · 202.928 MHz', [
+    pressControl('DAB+', 'radio'),
+    fillField('Power', '5 kW ERP'),
+    fillField('Frequency', '9A'),
+  ]),
+  createScene('power', 'Power (optional)', [
+    fillField('Power', '1.5'),
+    pressControl('kW', 'radio'),
+  ]),
+  createScene('short-link', 'copy them from the pin', [
+    fillField('Name', 'Hill test'),
+    fillField('Latitude', 'https://maps.app.goo.gl/Ab12Cd34'),
+    fillField('Frequency', '72'),
+    SAVE,
+  ]),
+  createScene('limit', 'add a second site', [
+    ...Array<Step>(MAX_TRANSMITTER_COUNT - 1).fill(pressControl('Add a transmitter')),
+    (page) => page.getByText('add a second site').scrollIntoViewIfNeeded(),
+  ]),
   createScene('outside', 'You can still save it', [fillField('Latitude', '-29.03, 167.95')]),
   createScene('transmitters', 'Transmitter 2', ADD_TRANSMITTER),
   createScene('remove', 'Keep it', [...ADD_TRANSMITTER, pressControl('Remove transmitter 1')]),
@@ -74,6 +101,7 @@ export const scenes: Scene[] = [
   createScene('saved', 'Saved Hill test', [...FILL_SITE, SAVE]),
   createScene('site-detail', 'Point to site', VIEW_SITE),
   createScene('edit', 'Edit site', [...VIEW_SITE, pressControl('Edit')]),
+  createScene('edited', 'Saved Hill test', [...VIEW_SITE, pressControl('Edit'), SAVE]),
   createScene('delete', 'Delete this site?', [...VIEW_SITE, pressControl('Delete')]),
   {
     name: 'site-editor-official',

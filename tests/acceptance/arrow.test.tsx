@@ -3,9 +3,9 @@ import { screen } from 'expo-router/testing-library';
 import { advanceTime } from '../support/app-lifecycle';
 import { pressControl, renderApp } from '../support/render-app';
 import { getRotationDeg } from '../support/screen-queries';
-import { bundledSiteIndex } from '../support/site-indexes';
+import { fixtureSiteIndex } from '../support/site-indexes';
 
-const SITE = bundledSiteIndex.siteById.get('acma-23139');
+const SITE = fixtureSiteIndex.siteById.get('acma-23139');
 
 /** Faces north, 9.1 km west of the site, whose bearing is then 90°. */
 function renderArrow() {

@@ -1,8 +1,14 @@
 import { screen, within } from 'expo-router/testing-library';
 
-import { fillValidSite, readCustomSites } from '../features/site-editor/editor-harness';
-import { pressControl, renderApp } from '../support/render-app';
+import {
+  fillFields,
+  fillValidSite,
+  readCustomSites,
+  renderEditor,
+} from '../features/site-editor/editor-harness';
+import { pressControl, renderApp, typeText } from '../support/render-app';
 import { getRowLabels } from '../support/screen-queries';
+import { openTab } from '../support/tab-bar';
 
 describe('8. Custom site creation, offline', () => {
   beforeEach(async () => {
@@ -16,7 +22,7 @@ describe('8. Custom site creation, offline', () => {
       },
       preferences: { exploreRadiusKm: 25 },
     });
-    await pressControl('Nearby', 'tab');
+    await openTab('Nearby');
     await pressControl('Add a custom site');
     await fillValidSite();
     await pressControl('Save');
@@ -27,13 +33,35 @@ describe('8. Custom site creation, offline', () => {
   });
 
   test('the site shows on a Map that was already open', async () => {
-    await pressControl('Map', 'tab');
+    await openTab('Map');
     expect(screen.getByRole('button', { name: 'Hill test custom pin, FM' })).toBeOnTheScreen();
   });
 
   test('the site shows in Explore', async () => {
-    await pressControl('Explore', 'tab');
+    await openTab('Explore');
     expect(screen.getByRole('button', { name: /^Hill test/ })).toBeVisible();
+  });
+});
+
+describe('a custom TV transmitter on 529.5 MHz', () => {
+  beforeEach(async () => {
+    await renderEditor();
+    await fillFields({
+      Name: 'Hill test',
+      Latitude: '-34, 151',
+      'RF channel or frequency': '529.5',
+    });
+    await pressControl('Save');
+  });
+
+  test('shows RF 28 in Site Detail', async () => {
+    await pressControl('View');
+    expect(screen.getByRole('button', { name: /RF 28/ })).toBeVisible();
+  });
+
+  test('is found by a search for RF 28', async () => {
+    await typeText('Search sites', 'RF 28');
+    expect(getRowLabels()).toEqual([expect.stringMatching(/^Hill test/)]);
   });
 });
 

@@ -19,7 +19,7 @@ describe('1. Nearest site on first launch', () => {
     });
     await pressControl('Continue');
     await pressControl(/^Nearest site: .*, 0\.1 km/);
-    expect(screen).toHaveSearchParams({ siteId: 'acma-3397' });
+    expect(screen).toHaveSearchParams({ siteId: 'acma-3397', type: 'DAB' });
   });
 
   test('no custom site exists', async () => {

@@ -1,16 +1,16 @@
 import { screen } from 'expo-router/testing-library';
 
-import { loadBundledDataset } from '../../src/data/bundled-dataset';
+import { loadFixtureDataset } from '../support/fixture-dataset';
 import { pressControl, renderApp } from '../support/render-app';
 
 const DARK_BACKGROUND = { backgroundColor: '#0C1412' };
-const { meta, transmitters } = loadBundledDataset();
+const { meta, transmitters } = loadFixtureDataset();
 
 test('11. Failed data update: an error toast appears and the version is unchanged', async () => {
   await renderApp({ route: '/settings', simulatorState: { isOnline: false } });
   await pressControl('Update data');
   expect(screen.getByTestId('toast')).toHaveTextContent(/Couldn’t download the update/);
-  expect(screen.getByLabelText(`Data version: ${meta.version}`)).toBeVisible();
+  expect(screen.getByText(`Version ${meta.version}`)).toBeVisible();
 });
 
 describe('12. Appearance', () => {

@@ -27,7 +27,7 @@ async function fillSite(page) {
   await getField(page, 'Name').fill('Hill test');
 }
 
-test('a double tap on Save stores one site, which survives a reload', async () => {
+test('a double tap on Save stores one site, which persists after a reload', async () => {
   const page = await openEditor();
   await fillSite(page);
   await page.getByRole('button', { name: 'Save' }).dblclick();
@@ -69,11 +69,33 @@ test('the return key splits a pair that was typed key by key', async () => {
   });
 });
 
-test('a new transmitter takes the focus', async () => {
+test("a new transmitter's frequency field is focused", async () => {
   const page = await openEditor();
   await tapButton(page, 'Add a transmitter');
   await getFocusedField(page).fill('177.5');
   expect(await getField(page, 'Frequency').inputValue()).toBe('177.5');
+});
+
+test('a channel and a power in kW, typed key by key, reopen as entered', async () => {
+  const page = await openEditor();
+  await fillSite(page);
+  await getField(page, 'Frequency').clear();
+  await getField(page, 'Frequency').pressSequentially('28');
+  await getField(page, 'Power').pressSequentially('1.5');
+  await page.getByRole('radio', { name: 'kW' }).tap();
+  for (const buttonName of ['Save', 'View', 'Edit']) await tapButton(page, buttonName);
+  await page.getByText('RF 28 · 529.5 MHz').last().waitFor();
+  expect(await getField(page, 'Power').inputValue()).toBe('1.5');
+  expect(await page.getByRole('radio', { name: 'kW' }).isChecked()).toBe(true);
+});
+
+test("a toast is above Site Detail's footer", async () => {
+  const page = await openEditor({ phone: SMALL_PHONE });
+  await fillSite(page);
+  for (const buttonName of ['Save', 'View', 'Edit', 'Save']) await tapButton(page, buttonName);
+  const buttonBounds = await page.getByRole('button', { name: 'Point to site' }).boundingBox();
+  const toastBounds = await page.getByTestId('toast').boundingBox();
+  expect(toastBounds.y + toastBounds.height).toBeLessThan(buttonBounds.y);
 });
 
 test('deleting a site never shows "No longer listed"', async () => {

@@ -27,6 +27,18 @@ test('the version combines the edition date and the as-of date', async () => {
   expect((await buildDataset(createSheets())).meta.version).toBe('2026-10-15.20270107');
 });
 
+test.each([
+  ['a note before the label', ['Checked', 'Date extracted :', new Date('2026-10-15')]],
+  ['a note after the label', ['Date extracted :', 'See below', new Date('2026-10-15')]],
+  ['a note after the date', ['Date extracted :', new Date('2026-10-15'), 'Checked']],
+  ['a serial number', ['Date extracted :', 46310]],
+  ['a serial number with a time of day', ['Date extracted :', 46310.75]],
+])('an edition date row with %s gives the same dataset', async (_description, cells) => {
+  const [introduction, ...dataSheets] = createSheets();
+  const expected = await buildDataset(createSheets());
+  expect(await buildDataset([{ ...introduction, data: [cells] }, ...dataSheets])).toEqual(expected);
+});
+
 test('rows with one site id form one site', async () => {
   const { sites } = await buildDataset(createSheets({ DTV: [{ 'Area Served': 'Example IBL' }] }));
   expect(sites).toMatchObject([
@@ -45,7 +57,8 @@ test.each([
   ['AM', {}, { frequencyValue: 702, frequencyUnit: 'kHz', powerWatts: 5000 }],
   ['DTV', {}, { frequencyValue: 191.625, channel: '8', tvNetwork: 'Nine' }],
   ['DTV', { Callsign: 'RDS/LRS30' }, { tvNetwork: 'Seven and 10' }],
-  ['DTV', { Callsign: 'MTN30' }, { tvNetwork: null }],
+  ['DTV', { Callsign: 'MTN/MDN43' }, { tvNetwork: 'Seven' }],
+  ['DTV', { Callsign: 'XYZ30' }, { tvNetwork: null }],
   ['DR', {}, { type: 'DAB', channel: '9A' }],
   ['FM', { Polarisation: 'D' }, { polarisation: 'M' }],
   ['FM', { 'Maximum ERP (W)': 0 }, { powerWatts: null }],
@@ -56,6 +69,7 @@ test.each([
   [TEMPORARY, { Channel: '37' }, { channel: null }],
   [TEMPORARY, { 'Expiry Date': '19/09/2027' }, { expiryDate: '2027-09-19' }],
   [TEMPORARY, { 'Expiry Date': '3 April 2027' }, { expiryDate: '2027-04-03' }],
+  [TEMPORARY, { 'Expiry Date': 46480 }, { expiryDate: '2027-04-03' }],
 ])('converts a row of sheet %s with %j to %j', async (sheet, cells, expected) => {
   expect(await buildTransmitter(sheet, cells)).toMatchObject(expected);
 });

@@ -15,7 +15,7 @@ describe.each([
   [
     'src/domain/sample.ts',
     [
-      ["import '../data/migrations';", 'import/no-restricted-paths'],
+      ["import '@/data/sqlite/migrations';", 'import/no-restricted-paths'],
       ["import 'react-native';", 'no-restricted-imports'],
       ["import '@react-native-async-storage/async-storage';", 'no-restricted-imports'],
       ['[2, 1].toSorted();', 'no-restricted-properties'],
@@ -27,8 +27,8 @@ describe.each([
   [
     'src/features/nearby/sample.tsx',
     [
-      ["import '../map/map-screen';", 'import/no-restricted-paths'],
-      ["import '../../data/migrations';", 'import/no-restricted-paths'],
+      ["import '@/features/map/map-screen';", 'import/no-restricted-paths'],
+      ["import '@/data/sqlite/migrations';", 'import/no-restricted-paths'],
       ["import '../../../dev/localities';", 'import/no-restricted-paths'],
     ],
   ],

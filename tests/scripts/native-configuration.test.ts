@@ -1,16 +1,20 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, readFileSync } from 'node:fs';
+import { copyFileSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { BRAND_GREEN } from '@/features/common/ui/theme';
+
 import { version } from '../../package.json';
-import { BRAND_GREEN } from '../../src/features/ui/theme';
+
+const ROOT_DIRECTORY = path.join(__dirname, '../..');
 
 function runExpoTool(toolName, toolArguments, environment = {}) {
-  const output = execFileSync(
+  return execFileSync(
     process.execPath,
-    [require.resolve(`expo/bin/${toolName}`), ...toolArguments, '--json'],
+    [require.resolve(`expo/bin/${toolName}`), ...toolArguments],
     {
-      cwd: path.join(__dirname, '../..'),
+      cwd: ROOT_DIRECTORY,
       encoding: 'utf8',
       stdio: 'pipe',
       env: {
@@ -25,11 +29,14 @@ function runExpoTool(toolName, toolArguments, environment = {}) {
       },
     },
   );
-  return JSON.parse(output);
+}
+
+function queryExpoTool(toolName, toolArguments, environment) {
+  return JSON.parse(runExpoTool(toolName, [...toolArguments, '--json'], environment));
 }
 
 function introspectConfig(environment) {
-  const config = runExpoTool('cli', ['config', '--type', 'introspect'], environment);
+  const config = queryExpoTool('cli', ['config', '--type', 'introspect'], environment);
   const { android, ios } = config._internal.modResults;
   const { manifest } = android.manifest;
   const [application] = manifest.application;
@@ -41,8 +48,8 @@ function introspectConfig(environment) {
 }
 
 function readLibraryPermissions() {
-  const { modules } = runExpoTool('autolinking', ['resolve', '--platform', 'android']);
-  const { dependencies } = runExpoTool('autolinking', [
+  const { modules } = queryExpoTool('autolinking', ['resolve', '--platform', 'android']);
+  const { dependencies } = queryExpoTool('autolinking', [
     'react-native-config',
     '--platform',
     'android',
@@ -149,6 +156,47 @@ describe('a build without environment variables', () => {
     expect(build.mapsKeys).toEqual({ android: undefined, ios: undefined });
     expect(build.config.extra.hasGoogleMapsKey).toEqual({ android: false, ios: false });
   });
+});
+
+describe('the generated Android project', () => {
+  const projectDirectory = mkdtempSync(path.join(tmpdir(), 'cooee-prebuild-'));
+
+  function readAndroidFile(relativePath) {
+    return readFileSync(path.join(projectDirectory, 'android', relativePath), 'utf8');
+  }
+
+  beforeAll(() => {
+    for (const name of ['package.json', 'app.config.ts']) {
+      copyFileSync(path.join(ROOT_DIRECTORY, name), path.join(projectDirectory, name));
+    }
+    for (const name of ['assets', 'node_modules']) {
+      symlinkSync(path.join(ROOT_DIRECTORY, name), path.join(projectDirectory, name), 'junction');
+    }
+    const templatePath = path.join(ROOT_DIRECTORY, 'node_modules/expo/template.tgz');
+    const options = ['--platform', 'android', '--no-install', '--template', templatePath];
+    runExpoTool('cli', ['prebuild', projectDirectory, ...options]);
+  });
+
+  afterAll(() => rmSync(projectDirectory, { recursive: true }));
+
+  test('enables R8 in release builds', () => {
+    expect(readAndroidFile('gradle.properties')).toContain(
+      'android.enableMinifyInReleaseBuilds=true',
+    );
+  });
+
+  test('uses the optimising R8 rules', () => {
+    expect(readAndroidFile('app/build.gradle')).toContain(
+      'getDefaultProguardFile("proguard-android-optimize.txt")',
+    );
+  });
+
+  test.each(['com.google.mlkit.vision', 'com.google.android.gms.tasks'])(
+    'lets R8 ignore the omitted package %s',
+    (packageName) => {
+      expect(readAndroidFile('app/proguard-rules.pro')).toContain(`-dontwarn ${packageName}.**`);
+    },
+  );
 });
 
 describe('Google Maps keys', () => {

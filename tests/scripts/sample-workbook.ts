@@ -17,6 +17,7 @@ const COMMON_CELLS = {
   Latitude: '35 6 18S',
   Longitude: '138 30 0E',
   State: 'SA',
+  BSL: null,
   'Licence Area': 'TESTVILLE RA1',
 };
 const VHF_CELLS = { ...COMMON_CELLS, 'Maximum ERP (W)': 1500, Status: 'Issued' };

@@ -45,7 +45,7 @@ test.each([
   expect(addShortNames([createSite(officialName, { licenceArea })])[0].name).toBe(expected);
 });
 
-test('a summit names the adjacent masts only', () => {
+test('a summit names the adjacent sites only', () => {
   const sites = addShortNames([
     createSite('Tower 115 Mount Lofty Summit Road CRAFERS'),
     createSite('Tower Summit Road CRAFERS', { latitude: -35.002 }),
@@ -54,7 +54,7 @@ test('a summit names the adjacent masts only', () => {
   expect(sites.map(({ name }) => name)).toEqual(['Mount Lofty', 'Mount Lofty', 'Crafers']);
 });
 
-test("an address that starts with an adjacent mast's locality takes that name", () => {
+test("an address that starts with an adjacent site's locality takes that name", () => {
   const sites = addShortNames([
     createSite('WIN television mast KNIGHTS HILL'),
     createSite('WIN Tower Knights Hill WOLLONGONG', { latitude: -35.001 }),

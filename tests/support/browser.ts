@@ -1,3 +1,4 @@
+import { FIXTURE_DATASET_JSON } from './fixture-dataset';
 import { launchChromium, openPreviewPage } from '../../scripts/preview/preview-page';
 
 let browser;
@@ -17,7 +18,10 @@ afterAll(() => browser.close());
 
 /** Opens the preview with `PageOptions`. An uncaught error in the page fails the test. */
 export function openApp(options = {}) {
-  return openPreviewPage(browser, process.env.PREVIEW_URL, options);
+  return openPreviewPage(browser, process.env.PREVIEW_URL, {
+    bundledDatasetJson: FIXTURE_DATASET_JSON,
+    ...options,
+  });
 }
 
 /** Opens the preview as a developer sees it, with the simulator panel. */

@@ -1,25 +1,25 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { toast } from 'sonner-native';
+
+import { asyncStoragePreferencesRepository } from '@/data/device/preferences-repository';
+import { createSqliteSiteRepository } from '@/data/sqlite/sqlite-site-repository';
+import { DEFAULT_PREFERENCES } from '@/domain/ports/preferences';
+import { DependenciesProvider } from '@/features/common/dependencies/dependencies-context';
 
 import { advanceTime, mockAppState } from './app-lifecycle';
+import { bundledTerrain } from './bundled-terrain';
+import { loadFixtureDataset } from './fixture-dataset';
 import { createSimulatedDevice } from '../../dev/simulated-device';
 import { simulateNetworkLoss } from '../../dev/simulated-network';
 import { createSimulatorStore } from '../../dev/simulator-store';
 import { createSqlJsDatabase } from '../../dev/sql-js-database';
-import { loadBundledDataset } from '../../src/data/bundled-dataset';
-import { asyncStoragePreferencesRepository } from '../../src/data/preferences-repository';
-import { createSqliteSiteRepository } from '../../src/data/sqlite-site-repository';
-import { DEFAULT_PREFERENCES } from '../../src/domain/preferences';
-import { DependenciesProvider } from '../../src/features/dependencies/dependencies-context';
+import { stubBundledDataset } from '../../dev/stub-bundled-dataset';
 
 /** Covers the search debounce, the first heading sample and navigation. */
-const SETTLE_DURATION_MS = 500;
-
-afterEach(() => act(() => void toast.dismiss()));
+const FLUSH_DURATION_MS = 500;
 
 /**
- * Launches the real routes on real SQLite and the bundled dataset, on 7 January 2027. By default
+ * Launches the real routes on real SQLite and the fixture dataset, on 7 January 2027. By default
  * onboarding is complete and the simulated phone is in Berwick with location granted.
  */
 export async function renderApp({
@@ -41,12 +41,14 @@ export async function renderApp({
   const simulator = createSimulatorStore({ locationPermission: 'granted', ...simulatorState });
   const setAppState = mockAppState();
   const appDependencies = {
-    ...createSimulatedDevice(simulator, { getCurrentDate: () => new Date() }),
+    ...createSimulatedDevice(simulator),
+    logError: jest.fn(),
     openSiteRepository: () => createSqliteSiteRepository(database),
     preferencesRepository: asyncStoragePreferencesRepository,
-    loadBundledDataset,
+    bundledDataset: stubBundledDataset(loadFixtureDataset()),
+    loadTerrain: async () => bundledTerrain,
     datasetClient: simulateNetworkLoss(simulator, {
-      downloadDataset: async () => loadBundledDataset(),
+      downloadDataset: async () => loadFixtureDataset(),
     }),
     ...dependencies,
   };
@@ -58,17 +60,18 @@ export async function renderApp({
         <DependenciesProvider dependencies={appDependencies}>{children}</DependenciesProvider>
       ),
     });
-    await settleApp();
+    await flushAppUpdates();
   }
 
   await launchApp(route);
   return {
     database,
+    logError: appDependencies.logError,
     simulator,
     setAppState,
     async setSimulatorState(state) {
       act(() => simulator.setState(state));
-      await settleApp();
+      await flushAppUpdates();
     },
     /** Launches again with the same storage and the same phone. */
     async restartApp(initialUrl = '/') {
@@ -79,16 +82,16 @@ export async function renderApp({
 }
 
 /** React commits only when an `act` ends, so time advances in steps that let effects chain. */
-export async function settleApp() {
-  for (let elapsedMs = 0; elapsedMs < SETTLE_DURATION_MS; elapsedMs += 100) await advanceTime(100);
+export async function flushAppUpdates() {
+  for (let elapsedMs = 0; elapsedMs < FLUSH_DURATION_MS; elapsedMs += 100) await advanceTime(100);
 }
 
 export async function pressControl(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
-  await settleApp();
+  await flushAppUpdates();
 }
 
 export async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
-  await settleApp();
+  await flushAppUpdates();
 }

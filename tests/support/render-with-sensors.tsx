@@ -1,13 +1,15 @@
 import { Stack } from 'expo-router';
 import { act, renderRouter } from 'expo-router/testing-library';
 
+import { DependenciesProvider } from '@/features/common/dependencies/dependencies-context';
+import { LocationProvider } from '@/features/common/location/location-provider';
+
 import { advanceTime, mockAppState } from './app-lifecycle';
+import { createSimulatedClock } from '../../dev/simulated-clock';
 import { createSimulatedCompassSource } from '../../dev/simulated-compass-source';
 import { createSimulatedHeadingSensor } from '../../dev/simulated-heading-sensor';
 import { createSimulatedLocationSource } from '../../dev/simulated-location-source';
 import { createSimulatorStore } from '../../dev/simulator-store';
-import { DependenciesProvider } from '../../src/features/dependencies/dependencies-context';
-import { LocationProvider } from '../../src/features/location/location-provider';
 
 export const SYDNEY = { latitude: -33.87, longitude: 151.21 };
 
@@ -18,9 +20,10 @@ export async function renderWithSensors(Screen, simulatorState = {}, overrides =
     locationPermission: 'granted',
     ...simulatorState,
   });
-  const clock = { getCurrentDate: () => new Date() };
+  const clock = createSimulatedClock(simulator);
   const dependencies = {
     clock,
+    logError: jest.fn(),
     systemSettings: { openAppSettings: jest.fn() },
     compassSource: createSimulatedCompassSource(simulator),
     HeadingSensor: createSimulatedHeadingSensor(simulator, clock),
@@ -43,6 +46,7 @@ export async function renderWithSensors(Screen, simulatorState = {}, overrides =
   await advanceTime(0);
   return {
     dependencies,
+    simulator,
     setAppState,
     setSimulatorState: (state) => act(async () => simulator.setState(state)),
   };

@@ -1,6 +1,8 @@
+import { createSqliteSiteRepository } from '@/data/sqlite/sqlite-site-repository';
+
 import { renderApp } from './render-app';
-import { createSqliteSiteRepository } from '../../src/data/sqlite-site-repository';
-import { CURRENT_DATASET, CUSTOM_TRANSMITTERS } from '../data/sample-records';
+import { CURRENT_DATASET, CUSTOM_TRANSMITTERS } from './sample-records';
+import { stubBundledDataset } from '../../dev/stub-bundled-dataset';
 
 /**
  * `renderApp` on the ten sites of `CURRENT_DATASET`, relaunched after storing `customSites` and
@@ -16,7 +18,7 @@ export async function renderWithSavedSites({
   const app = await renderApp({
     ...options,
     route: '/favourites',
-    dependencies: { loadBundledDataset: () => CURRENT_DATASET, ...dependencies },
+    dependencies: { bundledDataset: stubBundledDataset(CURRENT_DATASET), ...dependencies },
   });
   const repository = await createSqliteSiteRepository(app.database);
   for (const site of customSites) {

@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { calculateAngleDifferenceDeg } from '../../src/domain/angle';
+import { calculateAngleDifferenceDeg } from '@/domain/geo/angle';
 
 const renderText = Text.prototype.render;
 

@@ -1,6 +1,7 @@
-import { loadBundledDataset } from '../../src/data/bundled-dataset';
-import { buildSiteIndex } from '../../src/domain/site-index';
+import { buildSiteIndex } from '@/domain/sites/site-index';
 
-const { sites, transmitters } = loadBundledDataset();
+import { loadFixtureDataset } from './fixture-dataset';
 
-export const bundledSiteIndex = buildSiteIndex(sites, transmitters);
+const { sites, transmitters } = loadFixtureDataset();
+
+export const fixtureSiteIndex = buildSiteIndex(sites, transmitters);

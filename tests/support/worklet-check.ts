@@ -1,7 +1,11 @@
-import ts from 'typescript';
+import globals from 'globals';
 
-/** The indices of the arguments that the worklets Babel plugin converts, by callee name. */
-const WORKLET_ARGUMENT_INDICES = new Map([
+import { parseProgram, resolveExpression } from './compiled-modules';
+
+export const UI_LIBRARY_NAME = /react-native-(reanimated|worklets|gesture-handler)/;
+
+/** The indices of the arguments that a library runs on the UI thread, by callee name. */
+const UI_CALLBACK_INDICES = new Map([
   ['useAnimatedReaction', [0, 1]],
   ['withDecay', [1]],
   ['withSpring', [2]],
@@ -21,134 +25,143 @@ const WORKLET_ARGUMENT_INDICES = new Map([
   ].map((name) => [name, [0]]),
 ]);
 const GESTURE_CALLBACK_NAME = /^on(Begin|Start|Update|Change|End|Finalize|Touches\w+)$/;
-const UI_LIBRARY_PATH = /node_modules\/react-native-(reanimated|worklets|gesture-handler)\//;
-const ECMASCRIPT_LIBRARY_PATH = /typescript\/lib\/lib\.es/;
-const SAFE_HOST_CALLEE = /^(console\.\w+|performance\.now|(request|cancel)AnimationFrame)$/;
 const JS_THREAD_SCHEDULERS = new Set(['scheduleOnRN', 'runOnJS']);
+const UI_THREAD_GLOBALS = new Set([
+  ...Object.keys(globals.es2021),
+  ...['console', 'performance', 'requestAnimationFrame', 'cancelAnimationFrame'],
+]);
+const UI_THREAD_METHODS = new Set([
+  ...[Array, Map, Number, RegExp, Set, String].flatMap(({ prototype }) =>
+    Object.getOwnPropertyNames(prototype),
+  ),
+  // A shared value's methods.
+  ...['get', 'set', 'modify'],
+]);
 
-function findDescendants(root, predicate) {
-  const matches = [];
-  function visitNode(node) {
-    if (predicate(node)) matches.push(node);
-    ts.forEachChild(node, visitNode);
-  }
-  visitNode(root);
-  return matches;
+function findDescendants(root, nodeType) {
+  const descendants = [];
+  root.traverse({ [nodeType]: (descendant) => void descendants.push(descendant) });
+  return descendants;
 }
 
-function isWithin(node, ancestor) {
-  return ts.findAncestor(node, (candidate) => candidate === ancestor) !== undefined;
+function getCalleeName({ node: { callee } }) {
+  return callee.name ?? callee.property?.name;
 }
 
-function getCalleeName({ expression }) {
-  return (ts.isPropertyAccessExpression(expression) ? expression.name : expression).getText();
+/** The worklets plugin replaces each worklet with a call of a factory function. */
+function isWorklet({ node }) {
+  return node.callee?.id?.name.endsWith('Factory') ?? false;
 }
 
-function hasWorkletDirective(node) {
-  const statement = ts.isFunctionLike(node) ? node.body?.statements?.[0] : undefined;
+function isUiLibraryImport({ parent }) {
+  return UI_LIBRARY_NAME.test(parent.source?.value);
+}
+
+function isUiThreadFunction(value) {
+  return isWorklet(value) || isUiLibraryImport(value);
+}
+
+function isUiGestureCallback(call) {
   return (
-    statement !== undefined &&
-    ts.isExpressionStatement(statement) &&
-    statement.expression.text === 'worklet'
+    GESTURE_CALLBACK_NAME.test(call.node.callee.property?.name) &&
+    call.scope.hasBinding('Gesture') &&
+    !call.getStatementParent().toString().includes('.runOnJS(true)')
   );
 }
 
-/** Follows imports, variables and `useCallback` to the declaration of a function. */
-function resolveFunction(checker, node) {
-  if (ts.isFunctionLike(node)) return node;
-  if (ts.isCallExpression(node)) {
-    return resolveFunction(
-      checker,
-      getCalleeName(node) === 'useCallback' ? node.arguments[0] : node.expression,
-    );
-  }
-  let symbol = checker.getSymbolAtLocation(node);
-  if (symbol && symbol.flags & ts.SymbolFlags.Alias) symbol = checker.getAliasedSymbol(symbol);
-  const declaration = symbol?.valueDeclaration ?? symbol?.declarations?.[0] ?? node;
-  const isAssignment =
-    ts.isVariableDeclaration(declaration) || ts.isPropertyAssignment(declaration);
-  return isAssignment && declaration.initializer
-    ? resolveFunction(checker, declaration.initializer)
-    : declaration;
+/** The callbacks that JS-thread code passes to a library for the UI thread. */
+function findUiCallbacks(program) {
+  return findDescendants(program, 'CallExpression')
+    .filter((call) => !call.findParent(isWorklet))
+    .flatMap((call) => {
+      const indices = isUiGestureCallback(call)
+        ? [0]
+        : (UI_CALLBACK_INDICES.get(getCalleeName(call)) ?? []);
+      return call.get('arguments').filter((_, index) => indices.includes(index));
+    });
 }
 
-function isGestureOnJsThread(call) {
-  let chain = call;
-  while (ts.isPropertyAccessExpression(chain.parent)) chain = chain.parent.parent;
-  return chain.getText().includes('.runOnJS(true)');
+/** The UI thread evaluates the string that the factory receives in its first property. */
+function parseUiThreadCode(worklet) {
+  const [initData] = resolveExpression(worklet.get('arguments.0.properties.0.value'));
+  return parseProgram(initData.node.properties.find(({ key }) => key.name === 'code').value.value);
 }
 
-/** The arguments of `call` that a library runs on the UI thread. */
-function findUiCallbacks(checker, call) {
-  const name = getCalleeName(call);
-  const isGestureCallback = GESTURE_CALLBACK_NAME.test(name) && !isGestureOnJsThread(call);
-  const indices = isGestureCallback ? [0] : WORKLET_ARGUMENT_INDICES.get(name);
-  if (!indices) return [];
-  if (!UI_LIBRARY_PATH.test(resolveFunction(checker, call.expression).getSourceFile().fileName))
-    return [];
-  return call.arguments
-    .filter((_, index) => indices.includes(index))
-    .flatMap((argument) =>
-      ts.isObjectLiteralExpression(argument)
-        ? argument.properties.map((property) => property.initializer ?? property)
-        : [argument],
-    );
+/** The factory's argument for `expression`, if that is a variable that `worklet` captures. */
+function findCapture(worklet, { node, scope }) {
+  const isCaptured = scope.getBinding(node.name)?.path.node.init?.property?.name === '__closure';
+  const captures = worklet.get('arguments.0.properties').map((property) => property.get('value'));
+  return captures.find((capture) => isCaptured && capture.node.name === node.name);
 }
 
-/** The callees in `worklet`, and the functions that it passes to them, as in `values.map(format)`. */
-function findInvokedExpressions(checker, worklet) {
-  return findDescendants(worklet, ts.isCallOrNewExpression).flatMap((call) => {
-    if (JS_THREAD_SCHEDULERS.has(getCalleeName(call))) return [];
-    const callbacks = (call.arguments ?? []).filter(
-      (argument) => checker.getTypeAtLocation(argument).getCallSignatures().length > 0,
-    );
-    return [call.expression, ...callbacks];
-  });
+function resolveCapture(worklet, expression) {
+  const capture = findCapture(worklet, expression);
+  return capture ? resolveExpression(capture) : [];
 }
 
-function isSafeLibraryCall(expression, declaration) {
-  const { fileName } = declaration.getSourceFile();
+function isUiThreadCallee(worklet, callee) {
+  const { object, property } = callee.node;
+  if (callee.parentPath.isNewExpression()) return UI_THREAD_GLOBALS.has(callee.node.name);
+  if (!property) return resolveCapture(worklet, callee).every(isUiThreadFunction);
   return (
-    UI_LIBRARY_PATH.test(fileName) ||
-    ECMASCRIPT_LIBRARY_PATH.test(fileName) ||
-    SAFE_HOST_CALLEE.test(expression.getText())
+    UI_THREAD_GLOBALS.has(object.name) ||
+    UI_THREAD_METHODS.has(property.name) ||
+    resolveCapture(worklet, callee.get('object')).some(isUiLibraryImport)
   );
 }
 
-/**
- * Finds the calls in `sourceFile` that would crash the UI thread: a call to a function that is not
- * a worklet, or to a worklet that is still undefined when the caller captures it.
- */
-export function checkWorklets(checker, sourceFile) {
-  const violations = [];
-  function reportViolation(expression, problem) {
-    const { line } = sourceFile.getLineAndCharacterOfPosition(expression.getStart());
-    violations.push(`${sourceFile.fileName}:${line + 1} ${expression.getText()} ${problem}`);
-  }
+/** The callee of `call`, and each callback argument, that exists only on the JS thread. */
+function findJsThreadFunctions(worklet, call) {
+  const callee = call.get('callee');
+  const callbacks = call
+    .get('arguments')
+    .filter((argument) => resolveCapture(worklet, argument).some((value) => value.isFunction()));
+  return isUiThreadCallee(worklet, callee) ? callbacks : [callee, ...callbacks];
+}
 
-  const worklets = new Set(findDescendants(sourceFile, hasWorkletDirective));
-  const calls = findDescendants(sourceFile, ts.isCallExpression);
-  for (const callback of calls.flatMap((call) => findUiCallbacks(checker, call))) {
-    const declaration = resolveFunction(checker, callback);
-    // The plugin follows a reference within the file, but not through a call such as `useCallback`.
-    const isConverted =
-      ts.isFunctionLike(declaration) &&
-      declaration.getSourceFile() === sourceFile &&
-      (declaration === callback || !ts.isCallExpression(declaration.parent));
-    if (isConverted) worklets.add(declaration);
-    else if (!hasWorkletDirective(declaration)) reportViolation(callback, 'is not a worklet');
-  }
+/** A factory copies each captured variable when it runs, and a later `var` is still undefined. */
+function isCapturedBeforeDeclaration(worklet, identifier) {
+  const capture = findCapture(worklet, identifier);
+  const declaration = capture?.scope.getBinding(capture.node.name)?.path;
+  return (
+    declaration?.isVariableDeclarator() &&
+    declaration.getFunctionParent() === worklet.getFunctionParent() &&
+    declaration.node.start > worklet.node.start
+  );
+}
 
-  for (const worklet of worklets) {
-    for (const expression of findInvokedExpressions(checker, worklet)) {
-      const declaration = resolveFunction(checker, expression);
-      if (isWithin(declaration, worklet) || isSafeLibraryCall(expression, declaration)) continue;
-      if (!worklets.has(declaration) && !hasWorkletDirective(declaration)) {
-        reportViolation(expression, 'is not a worklet');
-      } else if (declaration.getSourceFile() === sourceFile && declaration.pos > worklet.pos) {
-        reportViolation(expression, 'is declared after its caller');
-      }
-    }
-  }
-  return { workletCount: worklets.size, violations: [...new Set(violations)] };
+function listWorkletViolations(worklet) {
+  const code = parseUiThreadCode(worklet);
+  const identifiers = findDescendants(code, 'ReferencedIdentifier');
+  return [
+    ...findDescendants(code, 'CallExpression|OptionalCallExpression|NewExpression')
+      .filter((call) => !JS_THREAD_SCHEDULERS.has(getCalleeName(call)))
+      .flatMap((call) => findJsThreadFunctions(worklet, call))
+      .map((expression) => `${expression} is not a worklet`),
+    ...identifiers
+      .filter(
+        ({ node, scope }) => !scope.getBinding(node.name) && !UI_THREAD_GLOBALS.has(node.name),
+      )
+      .map((identifier) => `${identifier} is undefined on the UI thread`),
+    ...identifiers
+      .filter((identifier) => isCapturedBeforeDeclaration(worklet, identifier))
+      .map((identifier) => `${identifier} is captured before its declaration`),
+  ];
+}
+
+/** The outermost worklets of a compiled `program`. The code of each includes its nested worklets. */
+export function findWorklets(program) {
+  return findDescendants(program, 'CallExpression').filter(
+    (call) => isWorklet(call) && !call.findParent(isWorklet),
+  );
+}
+
+/** Describes each expression in a compiled `program` that would crash the UI thread. */
+export function listViolations(program) {
+  const callbackViolations = findUiCallbacks(program)
+    .filter((callback) => !resolveExpression(callback).every(isUiThreadFunction))
+    .map((callback) => `${callback} is not a worklet`);
+  return [
+    ...new Set([...callbackViolations, ...findWorklets(program).flatMap(listWorkletViolations)]),
+  ];
 }

@@ -1,128 +1,113 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
 
-import { Dial } from './dial';
+import { isChosenOrigin, type Origin } from '@/domain/geo/origin';
+import { getTransmittersOfType } from '@/domain/sites/site-index';
+import { SetupCard } from '@/features/common/antenna-setup/setup-card';
+import { FixedHeadingProvider } from '@/features/common/heading/heading-provider';
+import { useAimingOrigin, useOrigin } from '@/features/common/location/location-provider';
+import { OriginNotice } from '@/features/common/location/origin-notice';
+import {
+  SiteLicenceWarningContext,
+  useLicenceWarning,
+} from '@/features/common/sites/licence-warning';
+import { TYPE_LABELS } from '@/features/common/sites/type-labels';
+import { Hint } from '@/features/common/ui/feedback/hint';
+import { Notice } from '@/features/common/ui/feedback/notice';
+import { Icon } from '@/features/common/ui/icon';
+import { ScrollScreen } from '@/features/common/ui/layout/screen';
+
+import { ArrowHeader } from './arrow-header';
+import { BearingSummary } from './bearing-summary';
+import { DialPanel } from './dial-panel';
 import { ExpandedArrow } from './expanded-arrow';
-import { GuidanceHeadline } from './guidance-headline';
-import { GuidanceNotices } from './guidance-notices';
-import { SetupCard } from './setup-card';
-import { useGuidance } from './use-guidance';
-import type { TransmitterType } from '../../domain/site';
-import type { IndexedSite } from '../../domain/site-index';
-import { BearingReadout } from '../sites/bearing-readout';
-import { FavouriteButton } from '../sites/favourite-button';
-import { openSiteDetail } from '../sites/site-routes';
-import { SiteRow } from '../sites/site-row';
-import { TYPE_BADGE_LABELS } from '../sites/type-labels';
-import { Card } from '../ui/card';
-import { StackHeader } from '../ui/headers';
-import { Hint } from '../ui/hint';
-import { Icon } from '../ui/icon';
-import { IconButton } from '../ui/icon-button';
-import { ScrollScreen } from '../ui/screen';
-import { SegmentedControl } from '../ui/segmented-control';
-import { Text } from '../ui/text';
-import { Touchable } from '../ui/touchable';
-import { useIsTextLarge } from '../ui/use-is-text-large';
+import { SignalRow } from './signal-row';
+import { TargetActions } from './target-actions';
+import { selectStation, type ArrowTarget } from './use-arrow-target';
+import { useGuidance, type Guidance } from './use-guidance';
+import { WakeLockArea } from './wake-lock-area';
 
-/** Keeps the site's name smaller than the turn instruction below it. */
-const MAX_TITLE_FONT_SCALE = 1.4;
-
-interface ArrowGuidanceProps {
-  site: IndexedSite;
-  type: TransmitterType;
-  onSelectType: (type: TransmitterType) => void;
-  onOpenPicker: () => void;
+interface NormalContentProps extends ArrowTarget {
+  guidance: Guidance;
+  origin: Origin | null;
 }
 
-export function ArrowGuidance({
+function NormalContent({
   site,
   type,
-  onSelectType,
-  onOpenPicker,
-}: ArrowGuidanceProps): ReactNode {
-  const guidance = useGuidance(site);
-  const isOnTarget = useSharedValue(false);
-  const [isExpanded, setIsExpanded] = useState(false);
-  const isTextLarge = useIsTextLarge();
-
-  if (isExpanded) {
-    return (
-      <ExpandedArrow
-        guidance={guidance}
-        isOnTarget={isOnTarget}
-        onCollapse={() => setIsExpanded(false)}
-      />
-    );
-  }
-  const notices = <GuidanceNotices site={site} type={type} guidance={guidance} />;
+  transmitterId,
+  guidance,
+  origin,
+}: NormalContentProps): ReactNode {
+  const planningOrigin = useOrigin();
+  const licenceWarning = useLicenceWarning(getTransmittersOfType(site, type));
   return (
-    <ScrollScreen
-      header={
-        <StackHeader
-          action={
-            <IconButton
-              icon={Maximize2}
-              size={22}
-              label="Expand"
-              onPress={() => setIsExpanded(true)}
+    <View style={styles.content}>
+      <DialPanel guidance={guidance}>
+        <View style={styles.content}>
+          {origin && <BearingSummary origin={origin} destination={site} />}
+          {isChosenOrigin(origin) && <OriginNotice origin={origin} />}
+          {isChosenOrigin(planningOrigin) && !isChosenOrigin(origin) && (
+            <Hint>{`Measured from where you are, not from ${planningOrigin.name}.`}</Hint>
+          )}
+          {licenceWarning !== null && (
+            <Notice
+              graphic={<Icon icon={CalendarX} size={28} color="warning" />}
+              title={licenceWarning}
+              message={`${TYPE_LABELS[type]} from this site may not be on air.`}
             />
-          }
-        >
-          <Touchable
-            label={`${site.name}, change site`}
-            onPress={onOpenPicker}
-            style={styles.pickerButton}
-          >
-            <Text
-              variant="heading"
-              numberOfLines={2}
-              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-              isCentred
-            >
-              {site.name}
-            </Text>
-            <Icon icon={ChevronDown} size={18} />
-          </Touchable>
-        </StackHeader>
-      }
-    >
-      <View style={styles.instrument}>
-        <GuidanceHeadline guidance={guidance} isOnTarget={isOnTarget} />
-        <Dial guidance={guidance} isOnTarget={isOnTarget} />
-        {/* Large text would push a warning below the readout off the screen. */}
-        {isTextLarge && notices}
-        <BearingReadout destination={site} />
-        <Hint style={styles.steelHint}>Stand a few steps from the mast or van</Hint>
-      </View>
-      {!isTextLarge && notices}
-      {site.types.length > 1 && (
-        <SegmentedControl
-          label="Antenna type"
-          values={site.types}
-          selectedValue={type}
-          formatValue={(value) => TYPE_BADGE_LABELS[value]}
-          onSelect={onSelectType}
-        />
-      )}
-      <SetupCard site={site} type={type} />
-      <Card>
-        <SiteRow
+          )}
+        </View>
+      </DialPanel>
+      <SiteLicenceWarningContext value={licenceWarning}>
+        <SetupCard
           site={site}
-          origin={null}
-          accessory={<FavouriteButton site={site} />}
-          onPress={() => openSiteDetail(site.id, type)}
+          type={type}
+          transmitterId={transmitterId}
+          origin={origin}
+          onSelectStation={selectStation}
         />
-      </Card>
-    </ScrollScreen>
+      </SiteLicenceWarningContext>
+      {origin && <SignalRow site={site} type={type} origin={origin} />}
+      <TargetActions site={site} type={type} transmitterId={transmitterId} />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  pickerButton: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 4 },
-  instrument: { gap: 8 },
-  steelHint: { justifyContent: 'center' },
-});
+interface ArrowGuidanceProps extends ArrowTarget {
+  onOpenPicker: () => void;
+}
+
+export function ArrowGuidance({ onOpenPicker, ...target }: ArrowGuidanceProps): ReactNode {
+  const origin = useAimingOrigin();
+  const guidance = useGuidance(target.site, target.type, origin);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const header = (
+    <ArrowHeader
+      siteName={target.site.name}
+      onOpenPicker={onOpenPicker}
+      onExpand={() => setIsExpanded(true)}
+    />
+  );
+  return (
+    <WakeLockArea key={isExpanded ? 'expanded' : 'normal'}>
+      <FixedHeadingProvider headingDeg={guidance.fixedHeadingDeg}>
+        {isExpanded ? (
+          <ExpandedArrow
+            guidance={guidance}
+            origin={origin}
+            destination={target.site}
+            onCollapse={() => setIsExpanded(false)}
+          />
+        ) : (
+          <ScrollScreen header={header}>
+            <NormalContent {...target} guidance={guidance} origin={origin} />
+          </ScrollScreen>
+        )}
+      </FixedHeadingProvider>
+    </WakeLockArea>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: 8 } });

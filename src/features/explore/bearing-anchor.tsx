@@ -6,7 +6,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { projectBearing } from '../../domain/field-of-view';
+import { projectBearing } from './layout/field-of-view';
 
 interface BearingAnchorProps extends ViewProps {
   bearingDeg: number;

@@ -1,12 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 
+import { useDependencies } from '@/features/common/dependencies/dependencies-context';
+import { useIsScreenActive } from '@/features/common/dependencies/use-is-screen-active';
+import { BRAND_GREEN, CARD_RADIUS } from '@/features/common/ui/theme';
+
 import { CameraPrompt } from './camera-prompt';
-import { fitFrame, type FrameSize } from './frame-metrics';
+import { fitFrame, type FrameSize } from './layout/frame-metrics';
 import { useCameraAccess } from './use-camera-access';
-import { useDependencies } from '../dependencies/dependencies-context';
-import { useIsScreenActive } from '../dependencies/use-is-screen-active';
-import { BRAND_GREEN, CARD_RADIUS } from '../ui/theme';
 
 interface CameraFrameProps {
   renderOverlay: (frame: FrameSize) => ReactNode;

@@ -3,11 +3,12 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useDependencies } from '@/features/common/dependencies/dependencies-context';
+import { Button } from '@/features/common/ui/controls/button';
+import { EmptyState, type EmptyStateProps } from '@/features/common/ui/feedback/empty-state';
+import { BRAND_THEME, ThemeContext } from '@/features/common/ui/theme';
+
 import type { CameraAccess } from './use-camera-access';
-import { useDependencies } from '../dependencies/dependencies-context';
-import { Button } from '../ui/button';
-import { EmptyState, type EmptyStateProps } from '../ui/empty-state';
-import { BRAND_THEME, ThemeContext } from '../ui/theme';
 
 const CAMERA_PURPOSE =
   'Cooee labels each site over the view from your camera. Nothing is recorded.';
@@ -15,7 +16,7 @@ const CAMERA_PURPOSE =
 /** Explains why the camera is not running, and offers the remedy. */
 export function CameraPrompt({ access }: { access: CameraAccess }): ReactNode {
   const { systemSettings } = useDependencies();
-  const { status, requestAccess } = access;
+  const { status, requestAccess, unblockAccess } = access;
   if (status === 'checking' || status === 'granted') return null;
 
   const requestAction = { label: 'Turn on camera', onPress: requestAccess };
@@ -41,7 +42,7 @@ export function CameraPrompt({ access }: { access: CameraAccess }): ReactNode {
       title: 'Camera off',
       message:
         'Allow the camera for Cooee in your phone’s settings to see sites over the view. Nothing is recorded.',
-      action: settingsAction,
+      action: { label: 'Open settings', onPress: unblockAccess },
     },
     unavailable: {
       icon: CameraOff,

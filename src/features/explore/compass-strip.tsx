@@ -1,14 +1,15 @@
-import { memo, useId, type ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, G, Line, LinearGradient, Rect, Stop, Text as SvgText } from 'react-native-svg';
 
+import { useHeadingDeg } from '@/features/common/heading/heading-provider';
+import { formatDegrees } from '@/features/common/text/format';
+import { DARK_THEME } from '@/features/common/ui/theme';
+import { TEXT_VARIANTS } from '@/features/common/ui/typography';
+
 import { BearingAnchor } from './bearing-anchor';
-import { COMPASS_STRIP_HEIGHT, type FrameSize } from './frame-metrics';
-import { FIELD_OF_VIEW_DEG, projectBearing } from '../../domain/field-of-view';
-import { formatDegrees } from '../../domain/format';
-import { useHeadingDeg } from '../heading/heading-provider';
-import { DARK_THEME } from '../ui/theme';
-import { TEXT_VARIANTS } from '../ui/typography';
+import { FIELD_OF_VIEW_DEG, projectBearing } from './layout/field-of-view';
+import { COMPASS_STRIP_HEIGHT, type FrameSize } from './layout/frame-metrics';
 
 const { colors } = DARK_THEME;
 const POINT_NAMES = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
@@ -80,7 +81,7 @@ function EdgeFade({ width }: { width: number }): ReactNode {
 }
 
 /** True bearings along the frame's top edge, and a line down its centre. */
-export const CompassStrip = memo(function CompassStrip({ width, height }: FrameSize): ReactNode {
+export function CompassStrip({ width, height }: FrameSize): ReactNode {
   const headingDeg = useHeadingDeg();
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -119,7 +120,7 @@ export const CompassStrip = memo(function CompassStrip({ width, height }: FrameS
       </Svg>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   // At 72% opacity, the text keeps a contrast above 4.5 over a white sky.

@@ -1,43 +1,26 @@
 import Compass from 'lucide-react-native/icons/compass';
-import Locate from 'lucide-react-native/icons/locate';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
+import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import type { SiteListing } from './site-list-sheet';
-import type { SiteGroup } from '../../domain/explore-groups';
-import { formatCount } from '../../domain/format';
-import { calculateDistanceKm } from '../../domain/geodesy';
-import { assessBearingQuality, type Position } from '../../domain/location';
-import { EXPLORE_RADII_KM } from '../../domain/preferences';
-import type { IndexedSite } from '../../domain/site-index';
-import { listSites } from '../../domain/site-list';
-import { CalibrationNotice } from '../heading/calibration-notice';
-import { useCompassStatus } from '../heading/heading-provider';
-import { usePreference } from '../preferences/preferences-provider';
-import { describeOffset } from '../sites/site-labels';
-import { openArrow } from '../sites/site-routes';
-import { useSiteIndex } from '../sites/sites-provider';
-import type { Action } from '../ui/button';
-import { Icon } from '../ui/icon';
-import { Notice } from '../ui/notice';
+import { calculateDistanceKm, type Coordinates } from '@/domain/geo/geodesy';
+import { EXPLORE_RADII_KM } from '@/domain/ports/preferences';
+import { TRANSMITTER_TYPES } from '@/domain/sites/site';
+import { listSites } from '@/domain/sites/site-list';
+import { createSiteTarget } from '@/domain/sites/site-target';
+import { usePreference } from '@/features/common/preferences/preferences-provider';
+import { listTvAdvice } from '@/features/common/reception/tv-advice';
+import { openArrow } from '@/features/common/routes/routes';
+import { describeOffset } from '@/features/common/sites/site-labels';
+import type { SiteListing } from '@/features/common/sites/site-list-sheet';
+import { TYPE_LABELS } from '@/features/common/sites/type-labels';
+import { useSiteIndex } from '@/features/common/sites-store/sites-provider';
+import { formatCount, formatList } from '@/features/common/text/format';
+import { Notice } from '@/features/common/ui/feedback/notice';
+import { Icon } from '@/features/common/ui/icon';
 
-/** A position is too coarse for Explore when it misplaces a site at this distance. */
-const REFERENCE_DISTANCE_KM = 5;
-
-/** The most urgent reason why the labels may be misplaced, if there is one. */
-export function AccuracyNotice({ position }: { position: Position }): ReactNode {
-  const { needsCalibration } = useCompassStatus();
-  if (needsCalibration) return <CalibrationNotice />;
-  if (assessBearingQuality(position, REFERENCE_DISTANCE_KM) === 'good') return null;
-  return (
-    <Notice
-      graphic={<Icon icon={Locate} size={28} color="warning" />}
-      title="Approximate location"
-      message="Labels may be off. Turn on precise location."
-    />
-  );
-}
+import type { ExploreSites } from './layout/explore-groups';
 
 export function FlatPhoneNotice(): ReactNode {
   return (
@@ -49,13 +32,16 @@ export function FlatPhoneNotice(): ReactNode {
   );
 }
 
-interface NoCompassNoticeProps {
-  groups: readonly SiteGroup[];
+interface NoCompassNoticeProps extends ExploreSites {
   onList: (listing: SiteListing) => void;
 }
 
-export function NoCompassNotice({ groups, onList }: NoCompassNoticeProps): ReactNode {
-  const sites = groups.flatMap(({ masts }) => masts);
+export function NoCompassNotice({
+  groups,
+  tooCloseSites,
+  onList,
+}: NoCompassNoticeProps): ReactNode {
+  const sites = [...groups.flatMap(({ masts }) => masts), ...tooCloseSites];
   const siteCount = formatCount(sites.length, 'site');
   return (
     <Notice
@@ -70,42 +56,42 @@ export function NoCompassNotice({ groups, onList }: NoCompassNoticeProps): React
   );
 }
 
-export function NothingInRangeNotice({ position }: { position: Position }): ReactNode {
+/** Explore labels the best TV site at any radius, so every TV site is Unlikely when this shows. */
+export function NothingInRangeNotice({ origin }: { origin: Coordinates }): ReactNode {
   const siteIndex = useSiteIndex();
   const [types, setTypes] = usePreference('exploreTypes');
   const [radiusKm, setRadiusKm] = usePreference('exploreRadiusKm');
-  const [nearest] = useMemo(
-    () => listSites(siteIndex, { origin: position, types }).sites,
-    [siteIndex, types, position],
+  const radioTypes = (types.length > 0 ? types : TRANSMITTER_TYPES).filter(
+    (type) => type !== 'DTV',
   );
-
-  function createAction(site: IndexedSite): Action {
-    const distanceKm = calculateDistanceKm(position, site);
-    const widerRadiusKm = EXPLORE_RADII_KM.find(
-      (candidateKm) => candidateKm > radiusKm && candidateKm >= distanceKm,
+  const [nearestSite] =
+    radioTypes.length > 0 ? listSites(siteIndex, { origin, types: radioTypes }).sites : [];
+  if (!nearestSite) {
+    return (
+      <Notice
+        graphic={<Icon icon={SatelliteDish} size={28} color="accent" />}
+        title="No TV transmitter in range"
+        message={['None is likely to reach this spot.', ...listTvAdvice([], origin)].join(' ')}
+        action={{ label: 'Show all types', onPress: () => setTypes([]) }}
+      />
     );
-    if (widerRadiusKm) {
-      return {
-        label: `Look within ${widerRadiusKm} km`,
-        onPress: () => setRadiusKm(widerRadiusKm),
-      };
-    }
-    const matchedType = site.types.find((type) => types.includes(type));
-    return { label: 'Point to site', onPress: () => openArrow(site.id, matchedType) };
   }
 
-  const subject = types.length > 0 ? 'The nearest of the types you chose' : 'The nearest';
+  const distanceKm = calculateDistanceKm(origin, nearestSite);
+  const widerRadiusKm = EXPLORE_RADII_KM.find(
+    (candidateKm) => candidateKm > radiusKm && candidateKm >= distanceKm,
+  );
+  const typeNames = types.length > 0 ? radioTypes.map((type) => TYPE_LABELS[type]) : ['radio'];
+  const target = createSiteTarget(nearestSite, radioTypes);
   return (
     <Notice
       graphic={<Icon icon={RadioTower} size={28} color="accent" />}
       title={`No sites within ${radiusKm} km`}
-      message={
-        nearest
-          ? `${subject} is ${nearest.name}, ${describeOffset(position, nearest)}.`
-          : 'The current data lists none of the types you chose.'
-      }
+      message={`The nearest ${formatList(typeNames, 'or')} site is ${nearestSite.name}, ${describeOffset(origin, nearestSite)}.`}
       action={
-        nearest ? createAction(nearest) : { label: 'Show all types', onPress: () => setTypes([]) }
+        widerRadiusKm
+          ? { label: `Look within ${widerRadiusKm} km`, onPress: () => setRadiusKm(widerRadiusKm) }
+          : { label: 'Point to site', onPress: () => openArrow(target) }
       }
     />
   );

@@ -1,40 +1,62 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { isChosenOrigin } from '@/domain/geo/origin';
+import { EXPLORE_RADII_KM } from '@/domain/ports/preferences';
+import { TYPE_OPTIONS } from '@/domain/sites/site';
+import type { IndexedSite } from '@/domain/sites/site-index';
+import { createSiteTarget } from '@/domain/sites/site-target';
+import { AimingProblemNotice } from '@/features/common/heading/aiming-problem-notice';
+import { HeadingProvider } from '@/features/common/heading/heading-provider';
+import type { AimingProblem } from '@/features/common/heading/use-aiming-problem';
+import { useAimingOrigin } from '@/features/common/location/location-provider';
+import { OriginNotice } from '@/features/common/location/origin-notice';
+import { usePreference } from '@/features/common/preferences/preferences-provider';
+import { openSiteDetail } from '@/features/common/routes/routes';
+import { SiteListSheet, type SiteListing } from '@/features/common/sites/site-list-sheet';
+import { TypeChips } from '@/features/common/sites/type-chips';
+import { ChipRow } from '@/features/common/ui/controls/chip';
+import { SegmentedControl } from '@/features/common/ui/controls/segmented-control';
+import { Sheet } from '@/features/common/ui/feedback/sheet';
+import { Screen, ScrollContent } from '@/features/common/ui/layout/screen';
+import { Text } from '@/features/common/ui/text';
+import { SCREEN_PADDING } from '@/features/common/ui/theme';
+import { useIsTextLarge } from '@/features/common/ui/use-is-text-large';
+
 import { CameraFrame } from './camera-frame';
 import { ExploreOverlay } from './explore-overlay';
-import { SiteListSheet, type SiteListing } from './site-list-sheet';
-import { EXPLORE_RADII_KM } from '../../domain/preferences';
-import { TYPE_FILTERS } from '../../domain/site';
-import { HeadingProvider } from '../heading/heading-provider';
-import { usePreference } from '../preferences/preferences-provider';
-import { TypeChips } from '../sites/type-chips';
-import { ChipRow } from '../ui/chip';
-import { Screen } from '../ui/screen';
-import { SegmentedControl } from '../ui/segmented-control';
-import { Text } from '../ui/text';
-import { SCREEN_PADDING } from '../ui/theme';
-import { useIsTextLarge } from '../ui/use-is-text-large';
 
-const EXPLORE_TYPES = TYPE_FILTERS.filter((type) => type !== 'TEMPORARY');
 /** A screen shorter than this multiple of its width gives all its spare height to the camera. */
 const MIN_TALL_SCREEN_RATIO = 2.1;
 
 export function ExploreScreen(): ReactNode {
+  const origin = useAimingOrigin();
   const [types, setTypes] = usePreference('exploreTypes');
   const [radiusKm, setRadiusKm] = usePreference('exploreRadiusKm');
   const [listing, setListing] = useState<SiteListing | null>(null);
+  const [problem, setProblem] = useState<AimingProblem | null>(null);
   const { width, height } = useWindowDimensions();
   const isCompact = useIsTextLarge() || height / width < MIN_TALL_SCREEN_RATIO;
+
+  function openSite(site: IndexedSite): void {
+    openSiteDetail(createSiteTarget(site, types));
+  }
+
   return (
     <Screen isTab>
       <ChipRow>
-        <TypeChips types={EXPLORE_TYPES} selectedTypes={types} onChange={setTypes} />
+        <TypeChips types={TYPE_OPTIONS} selectedTypes={types} onChange={setTypes} />
       </ChipRow>
       <CameraFrame
         renderOverlay={(frame) => (
           <HeadingProvider axis="camera">
-            <ExploreOverlay frame={frame} onList={setListing} />
+            <ExploreOverlay
+              frame={frame}
+              origin={origin}
+              onSelect={openSite}
+              onList={setListing}
+              onExplain={setProblem}
+            />
           </HeadingProvider>
         )}
       />
@@ -46,13 +68,29 @@ export function ExploreScreen(): ReactNode {
           formatValue={(value) => `${value} km`}
           onSelect={setRadiusKm}
         />
-        {!isCompact && (
+        {isChosenOrigin(origin) && <OriginNotice origin={origin} />}
+        {!isCompact && !isChosenOrigin(origin) && (
           <Text variant="detail" color="textSecondary" isCentred>
             Hold the phone upright and turn slowly
           </Text>
         )}
       </View>
-      {listing && <SiteListSheet {...listing} onClose={() => setListing(null)} />}
+      {listing && (
+        <SiteListSheet
+          {...listing}
+          origin={origin}
+          typeFilters={types}
+          onSelect={openSite}
+          onClose={() => setListing(null)}
+        />
+      )}
+      {problem && (
+        <Sheet title="Labels may be off" onClose={() => setProblem(null)}>
+          <ScrollContent>
+            <AimingProblemNotice problem={problem} />
+          </ScrollContent>
+        </Sheet>
+      )}
     </Screen>
   );
 }

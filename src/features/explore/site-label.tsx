@@ -1,33 +1,35 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { IndexedSite } from '@/domain/sites/site-index';
+import { useHeadingDeg } from '@/features/common/heading/heading-provider';
+import { Badge } from '@/features/common/sites/badge';
+import { BEST_FOR_TV_LABEL } from '@/features/common/sites/site-labels';
+import type { SiteListing } from '@/features/common/sites/site-list-sheet';
+import { TYPE_COLORS, TYPE_LABELS } from '@/features/common/sites/type-labels';
+import { formatCount, formatDistance, formatList } from '@/features/common/text/format';
+import { Touchable } from '@/features/common/ui/controls/touchable';
+import { Text } from '@/features/common/ui/text';
+import { DARK_THEME } from '@/features/common/ui/theme';
+
 import { BearingAnchor } from './bearing-anchor';
-import type { LabelMetrics } from './frame-metrics';
-import type { SiteListing } from './site-list-sheet';
-import type { SiteGroup } from '../../domain/explore-groups';
+import type { SiteGroup } from './layout/explore-groups';
 import {
   CUSTOM_SITE_TAG,
   formatSharedCount,
   LABEL_INSET,
   LABEL_ITEM_GAP,
   listGroupTypes,
-} from '../../domain/explore-label';
-import { LABEL_GAP } from '../../domain/explore-layout';
-import type { MountedLabel } from '../../domain/explore-view';
-import { formatCount, formatDistance, formatList } from '../../domain/format';
-import { useHeadingDeg } from '../heading/heading-provider';
-import { openSiteDetail } from '../sites/site-routes';
-import { TypeBadge } from '../sites/type-badges';
-import { TYPE_LABELS } from '../sites/type-labels';
-import { Text } from '../ui/text';
-import { DARK_THEME } from '../ui/theme';
-import { Touchable } from '../ui/touchable';
+} from './layout/explore-label';
+import { LABEL_GAP } from './layout/explore-layout';
+import type { MountedLabel } from './layout/explore-view';
+import type { LabelMetrics } from './layout/frame-metrics';
 
 const { colors } = DARK_THEME;
-const BEST_FOR_TV_TAG = 'Best for TV';
 
 interface SiteLabelProps extends MountedLabel {
   metrics: LabelMetrics;
+  onSelect: (site: IndexedSite) => void;
   onList: (listing: SiteListing) => void;
 }
 
@@ -35,11 +37,11 @@ function describeGroup(group: SiteGroup): string {
   const { site, masts, distanceKm, isBestForTv } = group;
   const parts = [
     masts.length > 1
-      ? `${site.name} and ${formatCount(masts.length - 1, 'other mast')}`
+      ? `${site.name} and ${formatCount(masts.length - 1, 'other site')}`
       : site.name,
     formatDistance(distanceKm),
     formatList(listGroupTypes(group).map((type) => TYPE_LABELS[type])),
-    isBestForTv && BEST_FOR_TV_TAG,
+    isBestForTv && BEST_FOR_TV_LABEL,
     site.source === 'custom' && CUSTOM_SITE_TAG,
   ];
   return parts.filter(Boolean).join(', ');
@@ -64,7 +66,7 @@ function LabelContent({ group }: { group: SiteGroup }): ReactNode {
           {formatDistance(group.distanceKm)}
         </Text>
         {listGroupTypes(group).map((type) => (
-          <TypeBadge key={type} type={type} />
+          <Badge key={type} label={TYPE_LABELS[type]} color={TYPE_COLORS[type]} />
         ))}
         {group.site.source === 'custom' && (
           <Text variant="badge" color="custom" numberOfLines={1}>
@@ -82,6 +84,7 @@ export const SiteLabel = memo(function SiteLabel({
   slot,
   isInView,
   metrics,
+  onSelect,
   onList,
 }: SiteLabelProps): ReactNode {
   const headingDeg = useHeadingDeg();
@@ -91,8 +94,8 @@ export const SiteLabel = memo(function SiteLabel({
   const stemColor = { backgroundColor: isBestForTv ? colors.accent : colors.text };
 
   function openGroup(): void {
-    if (masts.length === 1) openSiteDetail(site.id);
-    else onList({ title: `${masts.length} masts around ${site.name}`, sites: masts });
+    if (masts.length === 1) onSelect(site);
+    else onList({ title: `${masts.length} sites around ${site.name}`, sites: masts });
   }
 
   return (
@@ -120,7 +123,7 @@ export const SiteLabel = memo(function SiteLabel({
       {isBestForTv && (
         <View aria-hidden style={[styles.tag, { bottom: labelHeight - 2 }]}>
           <Text variant="badge" color="onAccent" numberOfLines={1}>
-            {BEST_FOR_TV_TAG}
+            {BEST_FOR_TV_LABEL}
           </Text>
         </View>
       )}

@@ -1,10 +1,11 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { LabelPlacement } from '../../domain/explore-layout';
-import { isSameView, selectView, type ExploreView } from '../../domain/explore-view';
-import { useThrottledHeadingDeg } from '../heading/heading-provider';
+import { useThrottledHeadingDeg } from '@/features/common/heading/heading-provider';
+
+import type { LabelPlacement } from './layout/explore-layout';
+import { isSameView, selectView, type ExploreView } from './layout/explore-view';
 
 /**
  * The labels and counts for the current heading, or `null` before the first one. The calling
@@ -31,8 +32,5 @@ export function useExploreView(layout: readonly LabelPlacement[]): ExploreView |
     },
   );
 
-  return useMemo(
-    () => (viewHeadingDeg === null ? null : selectView(layout, viewHeadingDeg)),
-    [layout, viewHeadingDeg],
-  );
+  return viewHeadingDeg === null ? null : selectView(layout, viewHeadingDeg);
 }

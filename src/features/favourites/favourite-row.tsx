@@ -4,18 +4,19 @@ import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { useRemoveFavourite } from './use-remove-favourite';
-import type { Favourite } from '../../domain/site';
-import type { IndexedSite } from '../../domain/site-index';
-import { usePosition } from '../location/location-provider';
-import { openArrow } from '../sites/site-routes';
-import { SiteRow } from '../sites/site-row';
-import { Icon } from '../ui/icon';
-import { IconButton } from '../ui/icon-button';
-import { Text } from '../ui/text';
-import { useTheme } from '../ui/theme';
+import { isChosenOrigin, type Origin } from '@/domain/geo/origin';
+import type { Favourite } from '@/domain/sites/site';
+import type { IndexedSite } from '@/domain/sites/site-index';
+import { openArrow, openSiteDetail } from '@/features/common/routes/routes';
+import { SiteRow } from '@/features/common/sites/site-row';
+import { IconButton } from '@/features/common/ui/controls/icon-button';
+import { Icon } from '@/features/common/ui/icon';
+import { Text } from '@/features/common/ui/text';
+import { useTheme } from '@/features/common/ui/theme';
 
-/** A shorter swipe, in points, returns the row. */
+import { useRemoveFavourite } from './use-remove-favourite';
+
+/** In points. After a shorter swipe, the row closes again. */
 const REMOVAL_THRESHOLD = 112;
 /** Removal waits for the spring to settle, and a quarter of the default mass halves that time. */
 const SPRING_OPTIONS = { mass: 0.5 };
@@ -36,16 +37,24 @@ function RemovalBackground(): ReactNode {
 interface FavouriteRowProps {
   favourite: Favourite;
   site: IndexedSite;
+  origin: Origin | null;
   onPressStar: () => void;
 }
 
-export function FavouriteRow({ favourite, site, onPressStar }: FavouriteRowProps): ReactNode {
+export function FavouriteRow({
+  favourite,
+  site,
+  origin,
+  onPressStar,
+}: FavouriteRowProps): ReactNode {
   const { colors } = useTheme();
-  const position = usePosition();
   const removeFavourite = useRemoveFavourite();
   const swipeableRef = useRef<SwipeableMethods>(null);
   // The row moves with the pointer, so a swipe ends inside it, as a press does.
   const [isSwiping, setIsSwiping] = useState(false);
+  // Arrow measures from the phone, so it would not show the figures of a chosen origin.
+  const opensDetail = isChosenOrigin(origin);
+  const openSite = opensDetail ? openSiteDetail : openArrow;
 
   async function removeRow(): Promise<void> {
     const isRemoved = await removeFavourite(favourite, site.name);
@@ -66,14 +75,16 @@ export function FavouriteRow({ favourite, site, onPressStar }: FavouriteRowProps
     >
       <SiteRow
         site={site}
-        origin={position}
-        accessibilityHint="Points the arrow to this site"
+        origin={origin}
+        accessibilityHint={
+          opensDetail ? 'Shows this site’s details' : 'Points the arrow to this site'
+        }
         accessibilityActions={[{ name: 'remove', label: 'Remove from favourites' }]}
         onAccessibilityAction={({ nativeEvent }) => {
           if (nativeEvent.actionName === 'remove') void removeRow();
         }}
         onPress={() => {
-          if (!isSwiping) openArrow(site.id);
+          if (!isSwiping) openSite({ siteId: site.id });
         }}
         accessory={
           <IconButton

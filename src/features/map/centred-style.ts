@@ -1,6 +1,6 @@
 import type { ViewStyle } from 'react-native';
 
-import type { MapSize } from '../../domain/map-viewport';
+import type { MapSize } from './geometry/map-viewport';
 
 /** Puts a view's centre on the map's centre, which is the origin of every screen offset. */
 export function createCentredStyle({ width, height }: MapSize): ViewStyle {

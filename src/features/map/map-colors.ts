@@ -1,4 +1,4 @@
-import { useTheme } from '../ui/theme';
+import { useTheme } from '@/features/common/ui/theme';
 
 const LIGHT_MAP_COLORS = {
   land: '#EFEBDD',
@@ -7,6 +7,8 @@ const LIGHT_MAP_COLORS = {
   border: '#B0B3A8',
   road: '#D9C9A3',
   grid: '#14211D12',
+  contour: '#C3C9AA',
+  cluster: '#FAF8F1',
 };
 
 type MapColors = typeof LIGHT_MAP_COLORS;
@@ -18,6 +20,8 @@ export const DARK_MAP_COLORS: MapColors = {
   border: '#5E7068',
   road: '#55523C',
   grid: '#EEF2EC10',
+  contour: '#3A4D43',
+  cluster: '#1E2A26',
 };
 
 export function useMapColors(): MapColors {

@@ -1,67 +1,38 @@
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { loadTowns } from './basemap-assets';
-import { SearchResults } from './search-results';
-import { StatusBarScrim } from './status-bar-scrim';
-import { searchMap } from '../../domain/map-search';
-import { createSearchKey } from '../../domain/search-key';
-import type { IndexedSite } from '../../domain/site-index';
-import type { Town } from '../../domain/town';
-import { useSiteIndex } from '../sites/sites-provider';
-import { SearchField } from '../ui/search-field';
-import { SCREEN_PADDING, useTheme } from '../ui/theme';
-import { useSearchText } from '../ui/use-search-text';
+import { SCREEN_PADDING, useTheme } from '@/features/common/ui/theme';
+
+import { HeaderScrim } from './controls/header-scrim';
+import { FOOTER_HEIGHT, MIN_VISIBLE_MAP_HEIGHT } from './geometry/pin-area';
 
 interface MapLayoutProps {
-  map: ReactNode;
-  onSelectSite: (site: IndexedSite) => void;
-  onSelectTown: (town: Town) => void;
-  /** The controls below the search field. */
+  searchField: ReactNode;
+  typeChips: ReactNode;
+  /** When present, it covers the map and replaces `header` and `footer`. */
+  searchResults: ReactNode;
+  header: ReactNode;
+  footer: ReactNode;
+  onLayout: ViewProps['onLayout'];
+  /** The map. */
   children: ReactNode;
 }
 
-/** The search field and controls over the map. Search results replace the map and controls. */
 export function MapLayout({
-  map,
-  onSelectSite,
-  onSelectTown,
+  searchField,
+  typeChips,
+  searchResults,
+  header,
+  footer,
+  onLayout,
   children,
 }: MapLayoutProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { searchText, query, setSearchText } = useSearchText();
-  const siteIndex = useSiteIndex();
-  const isSearching = query !== '';
-
-  function closeSearch(): void {
-    Keyboard.dismiss();
-    setSearchText('');
-  }
-
-  function selectSite(site: IndexedSite): void {
-    closeSearch();
-    onSelectSite(site);
-  }
-
-  function selectTown(town: Town): void {
-    closeSearch();
-    onSelectTown(town);
-  }
-
-  /** Goes to the result that the text identifies. An ambiguous search keeps its list. */
-  function submitSearch(): void {
-    const { sites, towns } = searchMap(siteIndex, loadTowns(), searchText);
-    const searchKey = createSearchKey(searchText);
-    const [town, namesakeTown] = towns.filter(({ nameKey }) => nameKey === searchKey);
-    const [site, otherSite] = sites;
-    if (town && !namesakeTown) selectTown(town);
-    else if (site && !otherSite && towns.length === 0) selectSite(site);
-  }
-
+  const isSearching = Boolean(searchResults);
   return (
-    <View testID="screen" style={styles.screen}>
+    <View testID="screen" onLayout={onLayout} style={styles.screen}>
       <View
         style={[
           styles.overlay,
@@ -69,32 +40,26 @@ export function MapLayout({
           isSearching ? { backgroundColor: colors.background } : styles.transparent,
         ]}
       >
-        <SearchField
-          label="Search the map"
-          placeholder="Find a site or town"
-          value={searchText}
-          onChangeText={setSearchText}
-          onSubmit={submitSearch}
-        />
+        <View style={styles.padded}>{searchField}</View>
+        <View style={styles.typeChips}>{typeChips}</View>
         {isSearching ? (
-          <SearchResults
-            key={query}
-            query={query}
-            onSelectSite={selectSite}
-            onSelectTown={selectTown}
-          />
+          searchResults
         ) : (
-          children
+          <>
+            <View style={styles.padded}>{header}</View>
+            <View style={[styles.padded, styles.footer]}>{footer}</View>
+          </>
         )}
       </View>
       {/* Last, so that a screen reader reaches the controls before the markers. */}
       <View
         aria-hidden={isSearching}
+        collapsable={false}
         onTouchStart={Keyboard.dismiss}
         style={StyleSheet.absoluteFill}
       >
-        {map}
-        <StatusBarScrim />
+        {children}
+        <HeaderScrim />
       </View>
     </View>
   );
@@ -102,6 +67,16 @@ export function MapLayout({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  overlay: { flex: 1, zIndex: 1, gap: 4, paddingHorizontal: SCREEN_PADDING },
+  overlay: { flex: 1, zIndex: 1 },
   transparent: { pointerEvents: 'box-none' },
+  padded: { paddingHorizontal: SCREEN_PADDING, pointerEvents: 'box-none' },
+  // On Android, Gesture Handler passes a touch on a view with no background to the map below it.
+  typeChips: { minHeight: 8, paddingVertical: 2, backgroundColor: '#00000001' },
+  footer: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    gap: 8,
+    paddingTop: MIN_VISIBLE_MAP_HEIGHT,
+    paddingBottom: FOOTER_HEIGHT,
+  },
 });

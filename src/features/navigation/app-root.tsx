@@ -1,8 +1,8 @@
 import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import type { AppDependencies } from '../dependencies/app-dependencies';
-import { DependenciesProvider } from '../dependencies/dependencies-context';
+import type { AppDependencies } from '@/features/common/dependencies/app-dependencies';
+import { DependenciesProvider } from '@/features/common/dependencies/dependencies-context';
 
 const routeContext = require.context('../../../app', true, /\.tsx$/);
 

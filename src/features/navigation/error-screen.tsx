@@ -4,15 +4,18 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { MessageScreen } from '../ui/message-screen';
-import { DARK_THEME, LIGHT_THEME, ThemeContext } from '../ui/theme';
+import { useDependencies } from '@/features/common/dependencies/dependencies-context';
+import { MessageScreen } from '@/features/common/ui/feedback/message-screen';
+import { DARK_THEME, LIGHT_THEME, ThemeContext } from '@/features/common/ui/theme';
 
 /** The root error boundary. It replaces the root layout, so it cannot use that layout's providers. */
-export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
+export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+  const { logError } = useDependencies();
   const colorScheme = useColorScheme();
   useEffect(() => {
+    logError('Failed to render the app', error);
     SplashScreen.hide();
-  }, []);
+  }, [error, logError]);
   return (
     <ThemeContext value={colorScheme === 'dark' ? DARK_THEME : LIGHT_THEME}>
       <MessageScreen

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { RemovedFavouritesSheet } from './removed-favourites-sheet';
+import { LocationProvider } from '@/features/common/location/location-provider';
+import { AppearanceProvider } from '@/features/common/preferences/appearance-provider';
+import { PreferencesProvider } from '@/features/common/preferences/preferences-provider';
+import { TerrainProvider } from '@/features/common/reception/terrain-provider';
+import { SitesProvider } from '@/features/common/sites-store/sites-provider';
+import { ToastHost } from '@/features/common/ui/feedback/toast';
+
 import { RootStack } from './root-stack';
 import { StartupGuard } from './startup-guard';
-import { LocationProvider } from '../location/location-provider';
-import { AppearanceProvider } from '../preferences/appearance-provider';
-import { PreferencesProvider } from '../preferences/preferences-provider';
-import { SitesProvider } from '../sites/sites-provider';
-import { SheetQueueProvider } from '../ui/sheet-queue';
-import { ToastHost } from '../ui/toast';
 
 /** Puts the tabs under a screen that a link opens, so that Back always has a destination. */
 export const ROOT_LAYOUT_SETTINGS = { anchor: '(tabs)' };
@@ -20,9 +20,7 @@ function StoreProviders({ children }: { children: ReactNode }): ReactNode {
     <PreferencesProvider>
       <SitesProvider>
         <LocationProvider>
-          <AppearanceProvider>
-            <SheetQueueProvider>{children}</SheetQueueProvider>
-          </AppearanceProvider>
+          <AppearanceProvider>{children}</AppearanceProvider>
         </LocationProvider>
       </SitesProvider>
     </PreferencesProvider>
@@ -35,8 +33,9 @@ export function RootLayout(): ReactNode {
       <KeyboardProvider>
         <StoreProviders>
           <StartupGuard>
-            <RootStack />
-            <RemovedFavouritesSheet />
+            <TerrainProvider>
+              <RootStack />
+            </TerrainProvider>
           </StartupGuard>
           <ToastHost />
         </StoreProviders>

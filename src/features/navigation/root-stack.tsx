@@ -1,10 +1,10 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
-import { useMemo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { usePreference } from '../preferences/preferences-provider';
-import { useTheme } from '../ui/theme';
+import { usePreference } from '@/features/common/preferences/preferences-provider';
+import { useTheme } from '@/features/common/ui/theme';
 
 /**
  * Colours what a transition reveals behind the screens: the navigators' own views on iOS, and
@@ -12,10 +12,11 @@ import { useTheme } from '../ui/theme';
  */
 function NavigationBackground({ children }: { children: ReactNode }): ReactNode {
   const { colorScheme, colors } = useTheme();
-  const navigationTheme = useMemo(() => {
-    const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
-    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
-  }, [colorScheme, colors]);
+  const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+  const navigationTheme = {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background: colors.background },
+  };
   return (
     <ThemeProvider value={navigationTheme}>
       <View style={[styles.background, { backgroundColor: colors.background }]}>{children}</View>
@@ -32,6 +33,7 @@ export function RootStack(): ReactNode {
         <Stack.Protected guard={hasCompletedOnboarding}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="arrow" />
+          <Stack.Screen name="reception-help" />
           <Stack.Screen name="site/[id]" />
           <Stack.Screen name="transmitter/[id]" />
           <Stack.Screen name="site-editor" />

@@ -4,17 +4,21 @@ import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import { useEffect, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { useArePreferencesLoaded } from '../preferences/preferences-provider';
-import { useSitesStore } from '../sites/sites-provider';
-import { MessageScreen } from '../ui/message-screen';
-import { BRAND_GREEN, BRAND_THEME } from '../ui/theme';
-import { FONT_ASSETS } from '../ui/typography';
+import { StorageError } from '@/domain/ports/site-repository';
+import { useDependencies } from '@/features/common/dependencies/dependencies-context';
+import { useArePreferencesLoaded } from '@/features/common/preferences/preferences-provider';
+import { useSitesStore } from '@/features/common/sites-store/sites-provider';
+import { MessageScreen } from '@/features/common/ui/feedback/message-screen';
+import { BRAND_GREEN, BRAND_THEME } from '@/features/common/ui/theme';
+import { FONT_ASSETS } from '@/features/common/ui/typography';
 
-/** Holds the splash screen until fonts, preferences and sites are loaded. */
+/** Keeps the splash screen visible until fonts, preferences and sites are loaded. */
 export function StartupGuard({ children }: { children: ReactNode }): ReactNode {
+  const { logError } = useDependencies();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const arePreferencesLoaded = useArePreferencesLoaded();
   const sitesStatus = useSitesStore((state) => state.status);
+  const hasStorageFailed = useSitesStore((state) => state.loadError instanceof StorageError);
   const loadSites = useSitesStore((state) => state.loadSites);
   // After a `fontError` the app runs with the system font.
   const areFontsLoading = !areFontsLoaded && fontError === null;
@@ -23,6 +27,9 @@ export function StartupGuard({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => {
     if (!isLoading) SplashScreen.hide();
   }, [isLoading]);
+  useEffect(() => {
+    if (fontError) logError('Failed to load the fonts', fontError);
+  }, [fontError, logError]);
 
   if (isLoading) {
     return (
@@ -35,11 +42,14 @@ export function StartupGuard({ children }: { children: ReactNode }): ReactNode {
     );
   }
   if (sitesStatus === 'failed') {
+    const remedy = hasStorageFailed
+      ? 'Check that your phone has free space, then try again.'
+      : 'If it happens again, restart your phone or update Cooee.';
     return (
       <MessageScreen
         icon={DatabaseZap}
         title="Cooee couldn’t open its data"
-        message="Nothing has been deleted. Check that your phone has free space, then try again."
+        message={`Nothing has been deleted. ${remedy}`}
         action={{ label: 'Try again', onPress: loadSites }}
       />
     );

@@ -1,16 +1,16 @@
-import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { Tabs } from 'expo-router/js-tabs';
 import MapIcon from 'lucide-react-native/icons/map';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Scan from 'lucide-react-native/icons/scan';
 import Settings from 'lucide-react-native/icons/settings';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '../ui/icon';
-import { Text } from '../ui/text';
-import { useTheme } from '../ui/theme';
-import { Touchable } from '../ui/touchable';
+import { Icon } from '@/features/common/ui/icon';
+import { TAB_BAR_HEIGHT, useTheme } from '@/features/common/ui/theme';
+import { TEXT_VARIANTS } from '@/features/common/ui/typography';
 
 const TABS = [
   { name: 'index', title: 'Nearby', icon: RadioTower },
@@ -20,69 +20,61 @@ const TABS = [
   { name: 'settings', title: 'Settings', icon: Settings },
 ];
 
-/** iOS ignores the `tablist` and `tab` roles, and Android throws on `tabbar`. */
-const TAB_BAR_ROLE = Platform.select<ViewProps>({
-  ios: { accessibilityRole: 'tabbar' },
-  default: { role: 'tablist' },
-});
-
-function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const { colors } = useTheme();
-
-  function selectTab(name: string): void {
-    const target = state.routes.find((route) => route.name === name)?.key;
-    // `useScrollToTop` listens for this event.
-    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-    navigation.navigate(name);
-  }
-
-  const barStyle = {
-    paddingBottom: insets.bottom,
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-  };
-  return (
-    // The role applies to native children, which view flattening would move out of the bar.
-    <View {...TAB_BAR_ROLE} collapsable={false} style={[styles.bar, barStyle]}>
-      {TABS.map(({ name, title, icon }) => {
-        const isSelected = state.routes[state.index]?.name === name;
-        const color = isSelected ? 'accent' : 'textSecondary';
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-selected={isSelected}
-            label={title}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={title}
-            onPress={() => selectTab(name)}
-            style={styles.tab}
-          >
-            <Icon icon={icon} size={24} color={color} />
-            <Text
-              variant="caption"
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.2}
-              style={styles.title}
-            >
-              {title}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
-  );
-}
+/** The navigator's padding inside each tab, which the label may also occupy. */
+const TAB_PADDING = 5;
+const LABEL_FONT_SIZE = 12;
+/** The width of "Favourites" and a gap, as a multiple of the font size. */
+const LONGEST_LABEL_WIDTH_EM = 5.1;
+/** A label is clipped to its line box, which must leave room for descenders. */
+const LABEL_LINE_HEIGHT_EM = 1.4;
+const MAX_LABEL_FONT_SCALE = 1.3;
 
 export function TabLayout(): ReactNode {
-  return <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }} />;
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
+  const labelFontSize = Math.min(
+    LABEL_FONT_SIZE * Math.min(fontScale, MAX_LABEL_FONT_SCALE),
+    width / TABS.length / LONGEST_LABEL_WIDTH_EM,
+  );
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT + insets.bottom,
+          backgroundColor: colors.surface,
+          borderColor: colors.border,
+        },
+        tabBarLabelPosition: 'below-icon',
+        // The navigator's scaling has no upper limit, and would truncate the labels.
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: {
+          fontFamily: TEXT_VARIANTS.caption.fontFamily,
+          fontSize: labelFontSize,
+          lineHeight: labelFontSize * LABEL_LINE_HEIGHT_EM,
+          marginHorizontal: -TAB_PADDING,
+          marginBottom: -TAB_PADDING,
+          maxWidth: width / TABS.length,
+        },
+      }}
+    >
+      {TABS.map(({ name, title, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            // The navigator labels tabs only on iOS, where it adds "tab, 2 of 5".
+            tabBarAccessibilityLabel: Platform.OS === 'ios' ? undefined : title,
+            tabBarIcon: ({ focused }) => (
+              <Icon icon={icon} size={24} color={focused ? 'accent' : 'textSecondary'} />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
 }
-
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', borderTopWidth: 1 },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 4 },
-  // iOS cannot shrink a fixed line height, so one rounding error would fit the text at 4 points.
-  title: { fontSize: 12, lineHeight: undefined },
-});

@@ -1,56 +1,79 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BestTvCard } from './best-tv-card';
-import { NearestCard } from './nearest-card';
-import type { NearbyList } from './use-nearby-list';
-import { formatCount, formatNumber } from '../../domain/format';
-import { LocationNotice } from '../location/location-notice';
-import { useTvRecommendations } from '../sites/use-tv-recommendations';
-import { Button } from '../ui/button';
-import { Section } from '../ui/section';
+import { isChosenOrigin } from '@/domain/geo/origin';
+import type { OriginOption } from '@/domain/search/origin-search';
+import { OriginNotice } from '@/features/common/location/origin-notice';
+import { formatCount, formatNumber } from '@/features/common/text/format';
+import { Button } from '@/features/common/ui/controls/button';
+import { Text } from '@/features/common/ui/text';
 
-function describeList({ sites, filters }: NearbyList): string {
-  const count =
-    filters.query === ''
-      ? formatCount(sites.length, 'site')
-      : formatCount(sites.length, 'match', 'matches');
-  if (filters.origin === null) return `${count}, A to Z`;
-  return filters.radiusKm === null
-    ? `${count}, nearest first`
-    : `${count} within ${filters.radiusKm} km`;
+import { OriginResults } from './origin-results';
+import { TopCard } from './top-card/top-card';
+import type { NearbyList } from './use-nearby-list';
+
+function describeCount({ sites, filters, isCorrection }: NearbyList): string {
+  if (filters.query === '') return formatCount(sites.length, 'site');
+  if (isCorrection) return `No exact match. ${formatCount(sites.length, 'similar name')}`;
+  return formatCount(sites.length, 'match', 'matches');
 }
 
-/** The cards and the summary above the rows. */
-export function NearbyHeader({ list }: { list: NearbyList }): ReactNode {
-  const { origin, query, types } = list.filters;
-  const [nearestSite] = list.sites;
-  const recommendations = useTvRecommendations(origin);
-  const showsTvCard = query === '' && (types.length === 0 || types.includes('DTV'));
-  const isNearestBestForTv = showsTvCard && nearestSite === recommendations[0]?.site;
+/** "2 matches within 100 km of Halls Gap" */
+function describeList(list: NearbyList): string {
+  const { origin, query, radiusKm } = list.filters;
+  const count = describeCount(list);
+  if (radiusKm !== null)
+    return `${count} within ${radiusKm} km${isChosenOrigin(origin) ? ` of ${origin.name}` : ''}`;
+  if (query !== '') return count;
+  return `${count}, ${origin ? 'nearest first' : 'A to Z'}`;
+}
+
+interface NearbyHeaderProps {
+  list: NearbyList;
+  onSelectOrigin: (option: OriginOption) => void;
+}
+
+/** The content above the rows. Localities lead, to stay above the keyboard, unless a station matches. */
+export function NearbyHeader({ list, onSelectOrigin }: NearbyHeaderProps): ReactNode {
+  const { origin, query } = list.filters;
+  const hasSites = list.sites.length > 0;
+  const isStationSearch = list.stationTransmitters !== null;
+  const originResults = <OriginResults key={query} list={list} onSelect={onSelectOrigin} />;
   return (
     <View style={styles.header}>
-      <LocationNotice />
-      {origin && nearestSite && !isNearestBestForTv && (
-        <NearestCard site={nearestSite} position={origin} query={query} />
+      {!isStationSearch && originResults}
+      <OriginNotice origin={origin} />
+      {origin && <TopCard list={list} origin={origin} />}
+      {isStationSearch && originResults}
+      {hasSites && (
+        <View style={styles.summary}>
+          <Text role="heading" variant="caption" color="textSecondary">
+            {describeList(list)}
+          </Text>
+          {query !== '' && list.excludedMatchCount > 0 && (
+            <Button
+              variant="link"
+              label={`Show ${formatNumber(list.excludedMatchCount)} more`}
+              aria-label={`Show ${formatNumber(list.excludedMatchCount)} more outside your filters`}
+              onPress={list.showExcludedMatches}
+              style={styles.showMore}
+            />
+          )}
+        </View>
       )}
-      {origin && showsTvCard && (
-        <BestTvCard
-          recommendations={recommendations}
-          position={origin}
-          isNearestSite={isNearestBestForTv}
-        />
-      )}
-      {nearestSite && query !== '' && list.excludedMatchCount > 0 && (
-        <Button
-          variant="secondary"
-          label={`Show ${formatNumber(list.excludedMatchCount)} more outside your filters`}
-          onPress={list.showExcludedMatches}
-        />
-      )}
-      {nearestSite && <Section title={describeList(list)} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: 12, paddingBottom: 8 } });
+const styles = StyleSheet.create({
+  header: { gap: 12, paddingBottom: 8 },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+  },
+  // The touch target extends into the gaps above and below the line.
+  showMore: { marginVertical: -8 },
+});

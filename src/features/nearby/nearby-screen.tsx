@@ -2,19 +2,20 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TYPE_FILTERS } from '@/domain/sites/site';
+import { OriginButton } from '@/features/common/localities/origin-button';
+import { usePreference } from '@/features/common/preferences/preferences-provider';
+import { openNewSiteEditor } from '@/features/common/routes/routes';
+import { SiteSearchField } from '@/features/common/search/site-search-field';
+import { useSearchText } from '@/features/common/search/use-search-text';
+import { TypeChips } from '@/features/common/sites/type-chips';
+import { ChipRow } from '@/features/common/ui/controls/chip';
+import { IconButton } from '@/features/common/ui/controls/icon-button';
+import { TabHeader } from '@/features/common/ui/layout/headers';
+import { Screen } from '@/features/common/ui/layout/screen';
+
 import { NearbyResults } from './nearby-results';
 import { RadiusPicker } from './radius-picker';
-import { TYPE_FILTERS } from '../../domain/site';
-import { HeadingProvider } from '../heading/heading-provider';
-import { usePreference } from '../preferences/preferences-provider';
-import { openNewSiteEditor } from '../sites/site-routes';
-import { SiteSearchField } from '../sites/site-search-field';
-import { TypeChips } from '../sites/type-chips';
-import { ChipRow } from '../ui/chip';
-import { TabHeader } from '../ui/headers';
-import { IconButton } from '../ui/icon-button';
-import { Screen } from '../ui/screen';
-import { useSearchText } from '../ui/use-search-text';
 
 export function NearbyScreen(): ReactNode {
   const { searchText, query, setSearchText } = useSearchText();
@@ -24,7 +25,10 @@ export function NearbyScreen(): ReactNode {
       <TabHeader
         title="Nearby"
         action={
-          <IconButton icon={Plus} label="Add a custom site" onPress={() => openNewSiteEditor()} />
+          <>
+            <OriginButton />
+            <IconButton icon={Plus} label="Add a custom site" onPress={() => openNewSiteEditor()} />
+          </>
         }
       />
       <SiteSearchField value={searchText} onChangeText={setSearchText} />
@@ -38,9 +42,7 @@ export function NearbyScreen(): ReactNode {
           />
         </ChipRow>
       </View>
-      <HeadingProvider axis="forward">
-        <NearbyResults query={query} />
-      </HeadingProvider>
+      <NearbyResults query={query} onClearSearch={() => setSearchText('')} />
     </Screen>
   );
 }

@@ -3,15 +3,15 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { LIST_RADII_KM, type Preferences } from '../../domain/preferences';
-import { usePreference } from '../preferences/preferences-provider';
-import { RowCard } from '../ui/card';
-import { Chip } from '../ui/chip';
-import { Icon } from '../ui/icon';
-import { ScrollContent } from '../ui/screen';
-import { Sheet } from '../ui/sheet';
-import { Text } from '../ui/text';
-import { Touchable } from '../ui/touchable';
+import { LIST_RADII_KM, type Preferences } from '@/domain/ports/preferences';
+import { usePreference } from '@/features/common/preferences/preferences-provider';
+import { Chip } from '@/features/common/ui/controls/chip';
+import { Touchable } from '@/features/common/ui/controls/touchable';
+import { Sheet } from '@/features/common/ui/feedback/sheet';
+import { Icon } from '@/features/common/ui/icon';
+import { RowCard } from '@/features/common/ui/layout/card';
+import { ScrollContent } from '@/features/common/ui/layout/screen';
+import { Text } from '@/features/common/ui/text';
 
 function formatRadius(radiusKm: number | null): string {
   return radiusKm === null ? 'All distances' : `${radiusKm} km`;

@@ -6,16 +6,16 @@ import RadioTower from 'lucide-react-native/icons/radio-tower';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLocationActions } from '../location/location-provider';
-import { usePreference } from '../preferences/preferences-provider';
-import { Button } from '../ui/button';
-import { RowCard } from '../ui/card';
-import { CooeeMark } from '../ui/cooee-mark';
-import { Hint } from '../ui/hint';
-import { Icon } from '../ui/icon';
-import { Screen, ScrollContent } from '../ui/screen';
-import { Text } from '../ui/text';
-import { SCREEN_PADDING } from '../ui/theme';
+import { useLocationActions } from '@/features/common/location/location-provider';
+import { usePreference } from '@/features/common/preferences/preferences-provider';
+import { Button } from '@/features/common/ui/controls/button';
+import { CooeeMark } from '@/features/common/ui/cooee-mark';
+import { Hint } from '@/features/common/ui/feedback/hint';
+import { Icon } from '@/features/common/ui/icon';
+import { RowCard } from '@/features/common/ui/layout/card';
+import { Screen, ScrollContent } from '@/features/common/ui/layout/screen';
+import { Text } from '@/features/common/ui/text';
+import { SCREEN_PADDING } from '@/features/common/ui/theme';
 
 interface FeatureRowProps {
   icon: LucideIcon;

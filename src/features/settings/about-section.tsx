@@ -1,14 +1,13 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
+
+import { useDependencies } from '@/features/common/dependencies/dependencies-context';
+import { RowCard } from '@/features/common/ui/layout/card';
+import { Section } from '@/features/common/ui/layout/section';
+import { ValueRow } from '@/features/common/ui/layout/value-row';
 
 import { AboutSheet } from './about-sheet';
 import { CREDITS_TOPIC, PRIVACY_TOPIC, type AboutTopic } from './about-topics';
 import { SettingRow } from './setting-row';
-import { useDependencies } from '../dependencies/dependencies-context';
-import { RowCard } from '../ui/card';
-import { Icon } from '../ui/icon';
-import { Section } from '../ui/section';
-import { ValueRow } from '../ui/value-row';
 
 export function AboutSection(): ReactNode {
   const { appVersion } = useDependencies();
@@ -21,7 +20,6 @@ export function AboutSection(): ReactNode {
             key={topic.title}
             label={topic.title}
             description={topic.summary}
-            indicator={<Icon icon={ChevronRight} size={20} color="textSecondary" />}
             onPress={() => setOpenTopic(topic)}
           />
         ))}

@@ -4,14 +4,22 @@ import Compass from 'lucide-react-native/icons/compass';
 import Download from 'lucide-react-native/icons/download';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Mountain from 'lucide-react-native/icons/mountain';
+import Radio from 'lucide-react-native/icons/radio';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Star from 'lucide-react-native/icons/star';
 import Type from 'lucide-react-native/icons/type';
 
+export interface AboutLink {
+  label: string;
+  url: string;
+}
+
 export interface AboutTopic {
   title: string;
   summary: string;
-  entries: { icon: LucideIcon; heading: string; text: string }[];
+  entries: { icon: LucideIcon; heading: string; text: string; link?: AboutLink }[];
 }
 
 /** docs/privacy.md gives the basis of each statement. Change both together. */
@@ -22,7 +30,7 @@ export const PRIVACY_TOPIC: AboutTopic = {
     {
       icon: LocateFixed,
       heading: 'Your location',
-      text: 'Distances and directions are worked out on your phone. Cooee has no accounts and keeps no location history.',
+      text: 'Directions, signal estimates and town searches are worked out on your phone. Cooee has no accounts, and keeps no history of where you’ve been or what you’ve searched for.',
     },
     {
       icon: MapIcon,
@@ -49,7 +57,7 @@ export const PRIVACY_TOPIC: AboutTopic = {
 
 export const CREDITS_TOPIC: AboutTopic = {
   title: 'Data credits',
-  summary: 'ACMA, Natural Earth, GeoNames and more',
+  summary: 'ACMA, NASA, Geoscape and more',
   entries: [
     {
       icon: RadioTower,
@@ -57,9 +65,25 @@ export const CREDITS_TOPIC: AboutTopic = {
       text: 'Based on Broadcast Transmitter Data, © Commonwealth of Australia (Australian Communications and Media Authority), CC BY 3.0 AU. Reformatted for this app.',
     },
     {
+      icon: Radio,
+      heading: 'Station names',
+      text: 'Based on Australian Communications and Media Authority information.',
+    },
+    {
+      icon: Mountain,
+      heading: 'Terrain',
+      text: 'Heights averaged from NASA’s Shuttle Radar Topography Mission (SRTM), as prepared by Jonathan de Ferranti of Viewfinder Panoramas, and from SRTM30.',
+      link: { label: 'viewfinderpanoramas.org', url: 'https://viewfinderpanoramas.org/dem3.html' },
+    },
+    {
+      icon: MapPin,
+      heading: 'Towns and suburbs',
+      text: 'Incorporates or developed using G-NAF © Geoscape Australia licensed by the Commonwealth of Australia under the Open Geo-coded National Address File (G-NAF) End User Licence Agreement.\nAlso adapted from GeoNames and the Australian Bureau of Statistics (ABS), CC BY 4.0.',
+    },
+    {
       icon: MapIcon,
       heading: 'Offline map',
-      text: 'Coast, borders, roads and lakes from Natural Earth, public domain. Towns selected from GeoNames, CC BY 4.0.',
+      text: 'Coast, borders, roads and lakes from Natural Earth, public domain.',
     },
     {
       icon: Compass,

@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { Switch } from 'react-native';
 
+import { APPEARANCES, type Preferences } from '@/domain/ports/preferences';
+import { useDependencies } from '@/features/common/dependencies/dependencies-context';
+import { usePreference } from '@/features/common/preferences/preferences-provider';
+import { SegmentedControl } from '@/features/common/ui/controls/segmented-control';
+import { RowCard } from '@/features/common/ui/layout/card';
+import { Section } from '@/features/common/ui/layout/section';
+import { ValueRow } from '@/features/common/ui/layout/value-row';
+import { LIGHT_THEME, useTheme } from '@/features/common/ui/theme';
+
 import { SettingRow } from './setting-row';
-import { APPEARANCES, type Preferences } from '../../domain/preferences';
-import { useDependencies } from '../dependencies/dependencies-context';
-import { usePreference } from '../preferences/preferences-provider';
-import { RowCard } from '../ui/card';
-import { Section } from '../ui/section';
-import { SegmentedControl } from '../ui/segmented-control';
-import { LIGHT_THEME, useTheme } from '../ui/theme';
-import { ValueRow } from '../ui/value-row';
 
 const APPEARANCE_LABELS: Record<Preferences['appearance'], string> = {
   system: 'System',

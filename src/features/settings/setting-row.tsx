@@ -1,13 +1,15 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../ui/text';
-import { Touchable, type TouchableProps } from '../ui/touchable';
+import { Touchable, type TouchableProps } from '@/features/common/ui/controls/touchable';
+import { Icon } from '@/features/common/ui/icon';
+import { Text } from '@/features/common/ui/text';
 
 interface SettingRowProps extends Omit<TouchableProps, 'style'> {
   description: string;
-  /** A chevron or a switch. It only shows state: the whole row is the control. */
-  indicator: ReactNode;
+  /** Replaces the chevron. It only shows state: the whole row is the control. */
+  indicator?: ReactNode;
 }
 
 export function SettingRow({ description, indicator, ...props }: SettingRowProps): ReactNode {
@@ -20,7 +22,7 @@ export function SettingRow({ description, indicator, ...props }: SettingRowProps
         </Text>
       </View>
       <View aria-hidden style={styles.indicator}>
-        {indicator}
+        {indicator ?? <Icon icon={ChevronRight} size={20} color="textSecondary" />}
       </View>
     </Touchable>
   );

@@ -3,21 +3,23 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { createSiteTarget } from '@/domain/sites/site-target';
+import { openArrow } from '@/features/common/routes/routes';
+import { LicenceWarning } from '@/features/common/sites/licence-warning';
+import { MissingSiteScreen } from '@/features/common/sites/missing-site-screen';
+import { getTransmitterName } from '@/features/common/sites/site-labels';
+import { useSite } from '@/features/common/sites-store/sites-provider';
+import { formatFrequency } from '@/features/common/text/format';
+import { Button } from '@/features/common/ui/controls/button';
+import { Hint } from '@/features/common/ui/feedback/hint';
+import { RowCard } from '@/features/common/ui/layout/card';
+import { StackHeader } from '@/features/common/ui/layout/headers';
+import { ScrollScreen } from '@/features/common/ui/layout/screen';
+import { Section } from '@/features/common/ui/layout/section';
+import { ValueRow } from '@/features/common/ui/layout/value-row';
+import { Text } from '@/features/common/ui/text';
+
 import { listLicenceFields, listSignalFields, type TransmitterField } from './transmitter-fields';
-import { formatFrequency } from '../../domain/format';
-import { LicenceWarning } from '../sites/licence-warning';
-import { MissingSiteScreen } from '../sites/missing-site-screen';
-import { getTransmitterName } from '../sites/site-labels';
-import { openArrow } from '../sites/site-routes';
-import { useSite } from '../sites/sites-provider';
-import { Button } from '../ui/button';
-import { RowCard } from '../ui/card';
-import { StackHeader } from '../ui/headers';
-import { Hint } from '../ui/hint';
-import { ScrollScreen } from '../ui/screen';
-import { Section } from '../ui/section';
-import { Text } from '../ui/text';
-import { ValueRow } from '../ui/value-row';
 
 function FieldSection({ title, fields }: { title: string; fields: TransmitterField[] }): ReactNode {
   return (
@@ -37,7 +39,16 @@ export function TransmitterDetailScreen(): ReactNode {
   const transmitter = site?.transmitters.find((candidate) => candidate.id === id);
   if (!site || !transmitter) return <MissingSiteScreen />;
   return (
-    <ScrollScreen header={<StackHeader />}>
+    <ScrollScreen
+      header={<StackHeader />}
+      footer={
+        <Button
+          icon={Navigation}
+          label="Point to site"
+          onPress={() => openArrow(createSiteTarget(site, [], transmitter))}
+        />
+      }
+    >
       <View>
         <Text role="heading" variant="largeTitle">
           {getTransmitterName(transmitter)}
@@ -47,11 +58,6 @@ export function TransmitterDetailScreen(): ReactNode {
         </Text>
         <LicenceWarning transmitters={[transmitter]} />
       </View>
-      <Button
-        icon={Navigation}
-        label="Point to site"
-        onPress={() => openArrow(site.id, transmitter.type)}
-      />
       <FieldSection title="Signal" fields={listSignalFields(transmitter)} />
       {site.source === 'official' && (
         <>

@@ -1,12 +1,17 @@
-import { formatDate, formatDegrees, formatFrequency, formatNumber } from '../../domain/format';
 import {
   describeAreaServed,
   describeLicenceArea,
   describeLicencePurpose,
-} from '../../domain/regulator-codes';
-import type { Transmitter } from '../../domain/site';
-import { formatChannel, POLARISATION_LABELS } from '../sites/site-labels';
-import { TYPE_LABELS } from '../sites/type-labels';
+} from '@/domain/sites/regulator-codes';
+import type { Transmitter } from '@/domain/sites/site';
+import { formatChannel, POLARISATION_LABELS } from '@/features/common/sites/site-labels';
+import { TYPE_LABELS } from '@/features/common/sites/type-labels';
+import {
+  formatDate,
+  formatDegrees,
+  formatFrequency,
+  formatNumber,
+} from '@/features/common/text/format';
 
 export interface TransmitterField {
   label: string;
@@ -20,7 +25,7 @@ const STATUS_LABELS = {
   expired: 'Expired (may be awaiting renewal)',
 };
 
-export function formatPower(powerWatts: number | null): string | null {
+function formatWatts(powerWatts: number | null): string | null {
   return powerWatts === null ? null : `${formatNumber(powerWatts)}\u00a0W`;
 }
 
@@ -43,7 +48,7 @@ export function listSignalFields(transmitter: Transmitter): TransmitterField[] {
     { label: 'Frequency', value: formatFrequency(transmitter) },
     ...createOptionalField('Channel', formatChannel(transmitter)),
     { label: 'Polarisation', value: polarisation && POLARISATION_LABELS[polarisation] },
-    { label: 'Power', value: formatPower(transmitter.powerWatts) },
+    { label: 'Power', value: formatWatts(transmitter.powerWatts) },
     { label: 'Antenna height', value: antennaHeightM === null ? null : `${antennaHeightM} m` },
     { label: 'Antenna pattern', value: formatPattern(transmitter) },
     ...createOptionalField('Hours', transmitter.hoursOfOperation),

@@ -1,7 +1,7 @@
 import type { UseFormReturn } from 'react-hook-form';
 
-import { splitCoordinatePair, type CoordinateTexts } from '../../domain/coordinate-input';
-import type { SiteFormInput } from '../../domain/site-form';
+import { splitCoordinatePair, type CoordinateTexts } from '@/domain/custom-site/coordinate-input';
+import type { SiteFormInput } from '@/domain/custom-site/site-form';
 
 type SiteForm = Pick<UseFormReturn<SiteFormInput>, 'getValues' | 'setValue'>;
 

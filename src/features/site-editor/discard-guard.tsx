@@ -3,7 +3,7 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
-import { ConfirmSheet } from '../ui/confirm-sheet';
+import { ConfirmSheet } from '@/features/common/ui/feedback/confirm-sheet';
 
 /** Asks before anything closes the screen, including Android back and the iOS swipe. */
 export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }): ReactNode {

@@ -3,10 +3,10 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../ui/button';
-import { IconButton } from '../ui/icon-button';
-import { Text } from '../ui/text';
-import { SCREEN_PADDING } from '../ui/theme';
+import { Button } from '@/features/common/ui/controls/button';
+import { IconButton } from '@/features/common/ui/controls/icon-button';
+import { Text } from '@/features/common/ui/text';
+import { SCREEN_PADDING } from '@/features/common/ui/theme';
 
 interface EditorHeaderProps {
   title: string;

@@ -8,7 +8,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCREEN_PADDING } from '../ui/theme';
+import { SCREEN_PADDING } from '@/features/common/ui/theme';
 
 /** From the caret to the keyboard: room for the rest of the field and a three-line error. */
 const KEYBOARD_CLEARANCE = 88;

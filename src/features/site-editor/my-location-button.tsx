@@ -2,14 +2,15 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
+import { formatCoordinateTexts, type CoordinateTexts } from '@/domain/custom-site/coordinate-input';
+import type { SiteFormInput } from '@/domain/custom-site/site-form';
+import { MAX_PRECISE_ACCURACY_M, type Position } from '@/domain/geo/position';
+import { useLocationActions, useLocationState } from '@/features/common/location/location-provider';
+import { formatDistance } from '@/features/common/text/format';
+import { Button } from '@/features/common/ui/controls/button';
+
 import { setCoordinateFields } from './coordinate-fields';
-import { FormWarning } from './form-warning';
-import { formatCoordinateTexts, type CoordinateTexts } from '../../domain/coordinate-input';
-import { formatDistance } from '../../domain/format';
-import { MAX_PRECISE_ACCURACY_M, type Position } from '../../domain/location';
-import type { SiteFormInput } from '../../domain/site-form';
-import { useLocationActions, useLocationState } from '../location/location-provider';
-import { Button } from '../ui/button';
+import { FieldMessage } from './inputs/field-message';
 
 const POSITION_TIMEOUT_MS = 15_000;
 
@@ -25,12 +26,16 @@ function NoPositionWarning(): ReactNode {
   const { recoverLocation } = useLocationActions();
   if (status === 'available') return null;
   return status === 'off' ? (
-    <FormWarning
+    <FieldMessage
+      tone="warning"
       message="Location is off. Turn it on and try again, or type the coordinates."
       action={{ label: 'Turn on location', onPress: recoverLocation }}
     />
   ) : (
-    <FormWarning message="GPS hasn’t found you yet. Step into the open and try again, or type the coordinates." />
+    <FieldMessage
+      tone="warning"
+      message="GPS hasn’t found you yet. Step into the open and try again, or type the coordinates."
+    />
   );
 }
 
@@ -42,7 +47,8 @@ function AccuracyWarning({ position }: { position: Position }): ReactNode {
   if (accuracyM === null || accuracyM <= MAX_PRECISE_ACCURACY_M) return null;
   if (!areTextsEqual({ latitude, longitude }, formatCoordinateTexts(position))) return null;
   return (
-    <FormWarning
+    <FieldMessage
+      tone="warning"
       message={`Your location is only approximate: it could be ${formatDistance(accuracyM / 1000)} out. Try again in the open, with precise location on.`}
     />
   );

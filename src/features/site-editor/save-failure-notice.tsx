@@ -1,24 +1,23 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../ui/icon';
-import { Notice } from '../ui/notice';
-import { SCREEN_PADDING } from '../ui/theme';
+import { StorageError } from '@/domain/ports/site-repository';
+import { Notice } from '@/features/common/ui/feedback/notice';
+import { Icon } from '@/features/common/ui/icon';
+import { SCREEN_PADDING } from '@/features/common/ui/theme';
 
-const TITLE = 'Couldn’t save this site';
-
-export function SaveFailureNotice(): ReactNode {
-  // iOS has no live regions.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(TITLE);
-  }, []);
+export function SaveFailureNotice({ error }: { error: unknown }): ReactNode {
+  const message =
+    error instanceof StorageError
+      ? 'Check your phone’s free space and try again.'
+      : 'What you entered is still here. Please try again.';
   return (
     <View style={styles.container}>
       <Notice
         graphic={<Icon icon={CircleAlert} size={28} color="error" />}
-        title={TITLE}
-        message="Check your phone’s free space and try again."
+        title="Couldn’t save this site"
+        message={message}
       />
     </View>
   );

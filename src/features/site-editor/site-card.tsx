@@ -1,21 +1,22 @@
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
-import { distributeCoordinatePair, setCoordinateFields } from './coordinate-fields';
-import { FieldRow } from './field-row';
-import type { FormTextInputProps } from './form-text-input';
-import { FormWarning } from './form-warning';
-import { MyLocationButton } from './my-location-button';
-import { isInAustralia, isMinusSignMissing } from '../../domain/australia-bounds';
-import { formatCoordinateTexts, parseCoordinates } from '../../domain/coordinate-input';
-import type { SiteFormInput } from '../../domain/site-form';
-import { Card } from '../ui/card';
-import { Hint } from '../ui/hint';
+import { formatNegatedLatitude, parseCoordinates } from '@/domain/custom-site/coordinate-input';
+import type { SiteFormInput } from '@/domain/custom-site/site-form';
+import { isInAustralia, isMinusSignMissing } from '@/domain/geo/australia-bounds';
+import { Hint } from '@/features/common/ui/feedback/hint';
+import { Card } from '@/features/common/ui/layout/card';
 
-/** A half-typed longitude such as "15" is outside Australia, so the warning waits for a pause. */
-const LONGITUDE_DEBOUNCE_MS = 400;
+import { distributeCoordinatePair, setCoordinateFields } from './coordinate-fields';
+import { FieldMessage } from './inputs/field-message';
+import { FieldRow } from './inputs/field-row';
+import { ALPHANUMERIC_KEYBOARD, type FormTextInputProps } from './inputs/form-text-input';
+import { MyLocationButton } from './my-location-button';
+
+/** A partly typed coordinate such as "15" is outside Australia, so the warning is debounced. */
+const WARNING_DEBOUNCE_MS = 400;
 
 /** A tip while the coordinates are blank, and a warning while they are outside Australia. */
 function CoordinateAdvice(): ReactNode {
@@ -24,20 +25,28 @@ function CoordinateAdvice(): ReactNode {
     control: form.control,
     name: ['latitude', 'longitude'],
   });
-  const [debouncedLongitude] = useDebounce(longitude, LONGITUDE_DEBOUNCE_MS);
+  const [debouncedLatitude] = useDebounce(latitude, WARNING_DEBOUNCE_MS);
+  const [debouncedLongitude] = useDebounce(longitude, WARNING_DEBOUNCE_MS);
   if (latitude === '' && longitude === '') {
-    return <Hint>You can paste both into either box.</Hint>;
+    return <Hint>Paste both, or a map link, in either box.</Hint>;
   }
-  const coordinates = parseCoordinates({ latitude, longitude: debouncedLongitude });
+  const coordinates = parseCoordinates({
+    latitude: debouncedLatitude,
+    longitude: debouncedLongitude,
+  });
   if (coordinates === null || isInAustralia(coordinates)) return null;
   if (!isMinusSignMissing(coordinates)) {
     return (
-      <FormWarning message="This is outside mainland Australia and Tasmania. You can still save it." />
+      <FieldMessage
+        tone="warning"
+        message="This is outside mainland Australia and Tasmania. You can still save it."
+      />
     );
   }
-  const southernLatitude = String(-Number(formatCoordinateTexts(coordinates).latitude));
+  const southernLatitude = formatNegatedLatitude(coordinates);
   return (
-    <FormWarning
+    <FieldMessage
+      tone="warning"
       message="This is north of the equator. Australian latitudes have a minus sign."
       action={{
         label: `Change to ${southernLatitude}`,
@@ -51,9 +60,7 @@ function CoordinateAdvice(): ReactNode {
 export function SiteCard(): ReactNode {
   const form = useFormContext<SiteFormInput>();
   const coordinateProps: Partial<FormTextInputProps> = {
-    // The iOS number pads have no minus sign, and Android's have no hemisphere letters.
-    keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default',
-    autoCapitalize: 'characters',
+    ...ALPHANUMERIC_KEYBOARD,
     // Never on a keystroke: "-34.0, 1" is already a valid pair.
     onPaste: () => distributeCoordinatePair(form),
     onBlur: () => distributeCoordinatePair(form),

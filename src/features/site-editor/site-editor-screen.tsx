@@ -2,12 +2,13 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
+import { parseCoordinates } from '@/domain/custom-site/coordinate-input';
+import { createNewSiteInput, createSiteInput } from '@/domain/custom-site/custom-site';
+import { MissingSiteScreen } from '@/features/common/sites/missing-site-screen';
+import { useSite } from '@/features/common/sites-store/sites-provider';
+import { MessageScreen } from '@/features/common/ui/feedback/message-screen';
+
 import { SiteEditorForm } from './site-editor-form';
-import { parseCoordinates } from '../../domain/coordinate-input';
-import { createNewSiteInput, createSiteInput } from '../../domain/custom-site';
-import { MissingSiteScreen } from '../sites/missing-site-screen';
-import { useSite } from '../sites/sites-provider';
-import { MessageScreen } from '../ui/message-screen';
 
 export function SiteEditorScreen(): ReactNode {
   // A parameter that a link repeats arrives as an array.

@@ -4,15 +4,24 @@ import { useState, type ReactNode } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import {
+  createBlankTransmitterInput,
+  isTransmitterInputBlank,
+} from '@/domain/custom-site/custom-site';
+import {
+  MAX_TRANSMITTER_COUNT,
+  TRANSMITTER_LIMIT_MESSAGE,
+  type SiteFormInput,
+} from '@/domain/custom-site/site-form';
+import { Button } from '@/features/common/ui/controls/button';
+import { IconButton } from '@/features/common/ui/controls/icon-button';
+import { ConfirmSheet } from '@/features/common/ui/feedback/confirm-sheet';
+import { Hint } from '@/features/common/ui/feedback/hint';
+import { Card } from '@/features/common/ui/layout/card';
+import { Text } from '@/features/common/ui/text';
+import { TOUCH_TARGET } from '@/features/common/ui/theme';
+
 import { TransmitterFields } from './transmitter-fields';
-import { createBlankTransmitterInput, isTransmitterInputBlank } from '../../domain/custom-site';
-import type { SiteFormInput } from '../../domain/site-form';
-import { Button } from '../ui/button';
-import { Card } from '../ui/card';
-import { ConfirmSheet } from '../ui/confirm-sheet';
-import { IconButton } from '../ui/icon-button';
-import { Text } from '../ui/text';
-import { TOUCH_TARGET } from '../ui/theme';
 
 /** One card for each transmitter. The last remaining one cannot be removed. */
 export function TransmitterCards(): ReactNode {
@@ -58,7 +67,16 @@ export function TransmitterCards(): ReactNode {
           <TransmitterFields index={index} />
         </Card>
       ))}
-      <Button variant="secondary" icon={Plus} label="Add a transmitter" onPress={addTransmitter} />
+      {fields.length < MAX_TRANSMITTER_COUNT ? (
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label="Add a transmitter"
+          onPress={addTransmitter}
+        />
+      ) : (
+        <Hint>{TRANSMITTER_LIMIT_MESSAGE}</Hint>
+      )}
       {indexToConfirm !== null && (
         <ConfirmSheet
           title={`Remove transmitter ${indexToConfirm + 1}?`}

@@ -2,18 +2,17 @@ import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldRow } from './field-row';
-import { FieldLabel } from './form-text-input';
-import { getBand, getFrequencyUnit } from '../../domain/frequency-bands';
-import { POLARISATIONS, TYPE_FILTERS } from '../../domain/site';
-import type { SiteFormInput } from '../../domain/site-form';
-import { POLARISATION_LABELS } from '../sites/site-labels';
-import { TYPE_BADGE_LABELS } from '../sites/type-labels';
-import { Chip } from '../ui/chip';
-import { SegmentedControl } from '../ui/segmented-control';
+import type { SiteFormInput } from '@/domain/custom-site/site-form';
+import { POLARISATIONS, TYPE_OPTIONS } from '@/domain/sites/site';
+import { POLARISATION_LABELS } from '@/features/common/sites/site-labels';
+import { TYPE_LABELS } from '@/features/common/sites/type-labels';
+import { Chip } from '@/features/common/ui/controls/chip';
+import { SegmentedControl } from '@/features/common/ui/controls/segmented-control';
 
-const TYPES = TYPE_FILTERS.filter((type) => type !== 'TEMPORARY');
-const POLARISATION_CHIP_LABELS = { ...POLARISATION_LABELS, M: 'Mixed' };
+import { FrequencyField } from './frequency-field';
+import { FieldRow } from './inputs/field-row';
+import { FieldLabel } from './inputs/form-text-input';
+import { PowerField } from './power-field';
 
 /** At most one chip is selected. Pressing it again clears the field. */
 function PolarisationField({ index }: { index: number }): ReactNode {
@@ -26,7 +25,7 @@ function PolarisationField({ index }: { index: number }): ReactNode {
         {POLARISATIONS.map((polarisation) => (
           <Chip
             key={polarisation}
-            label={POLARISATION_CHIP_LABELS[polarisation]}
+            label={POLARISATION_LABELS[polarisation]}
             isSelected={field.value === polarisation}
             onPress={() => field.onChange(field.value === polarisation ? null : polarisation)}
             style={styles.chip}
@@ -45,35 +44,23 @@ export function TransmitterFields({ index }: { index: number }): ReactNode {
     name: `${path}.type`,
     rules: { deps: `${path}.frequency` },
   });
-  const unit = getFrequencyUnit(typeField.value);
-  const { minimum, maximum } = getBand(typeField.value, unit);
   return (
     <>
       <SegmentedControl
         label="Type"
-        values={TYPES}
+        values={TYPE_OPTIONS}
         selectedValue={typeField.value}
-        formatValue={(type) => TYPE_BADGE_LABELS[type]}
+        formatValue={(type) => TYPE_LABELS[type]}
         onSelect={(type) => typeField.onChange(type)}
       />
-      <FieldRow
-        fields={[
-          {
-            name: `${path}.frequency`,
-            label: 'Frequency',
-            unit,
-            placeholder: `${minimum} to ${maximum}`,
-            inputMode: 'decimal',
-          },
-        ]}
-      />
+      <FrequencyField index={index} />
       <PolarisationField index={index} />
       <FieldRow
         fields={[
           { name: `${path}.callSign`, label: 'Call sign (optional)', autoCapitalize: 'characters' },
-          { name: `${path}.power`, label: 'Power (optional)', unit: 'W', inputMode: 'decimal' },
         ]}
       />
+      <PowerField index={index} />
       <FieldRow
         fields={[
           { name: `${path}.notes`, label: 'Notes (optional)', multiline: true, autoCorrect: true },
@@ -84,6 +71,6 @@ export function TransmitterFields({ index }: { index: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
   chip: { flexGrow: 1 },
 });

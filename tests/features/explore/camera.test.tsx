@@ -2,7 +2,8 @@ import { screen } from 'expo-router/testing-library';
 import { View } from 'react-native';
 
 import { renderExplore } from './render-explore';
-import { pressControl, settleApp } from '../../support/render-app';
+import { pressControl, flushAppUpdates } from '../../support/render-app';
+import { openTab } from '../../support/tab-bar';
 
 describe('permission', () => {
   test('opening the tab shows no system prompt', async () => {
@@ -31,12 +32,23 @@ describe('permission', () => {
     },
   );
 
+  test('a prompt that Android reports as blocked after a dismissal is shown again', async () => {
+    const cameraPermission = {
+      getPermission: async () => 'blocked',
+      requestPermission: async () => 'granted',
+    };
+    const { simulator } = await renderExplore({ dependencies: { cameraPermission } });
+    await pressControl('Open settings');
+    expect(screen.getByTestId('camera-preview')).toBeVisible();
+    expect(simulator.getState().settingsOpenCount).toBe(0);
+  });
+
   test('a permission granted in the system settings applies on return', async () => {
     const app = await renderExplore({ simulatorState: { cameraPermission: 'blocked' } });
     await app.setAppState('background');
     await app.setSimulatorState({ cameraPermission: 'granted' });
     await app.setAppState('active');
-    await settleApp();
+    await flushAppUpdates();
     expect(screen.getByTestId('camera-preview')).toBeVisible();
   });
 
@@ -45,6 +57,11 @@ describe('permission', () => {
     await renderExplore({ dependencies: { cameraPermission } });
     expect(screen.getByText('Camera unavailable')).toBeVisible();
   });
+});
+
+test('a camera that fails to start is logged', async () => {
+  const { logError } = await renderExplore({ simulatorState: { isCameraAvailable: false } });
+  expect(logError).toHaveBeenCalledWith('Camera access failed', expect.any(Error));
 });
 
 test('"Try again" restarts an unavailable camera', async () => {
@@ -67,14 +84,14 @@ describe('the camera and the heading sensor', () => {
 
   test('stop when the tab loses focus', async () => {
     await renderExplore({ dependencies });
-    await pressControl('Settings', 'tab');
+    await openTab('Settings');
     expect(getMountedDevices()).toHaveLength(0);
   });
 
   test('restart when the tab regains focus', async () => {
     await renderExplore({ dependencies });
-    await pressControl('Settings', 'tab');
-    await pressControl('Explore', 'tab');
+    await openTab('Settings');
+    await openTab('Explore');
     expect(getMountedDevices()).toHaveLength(2);
   });
 });

@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { DeviceCameraPreview } from '../../../src/features/explore/device-camera-preview';
+import { DeviceCameraPreview } from '@/features/explore/device-camera-preview';
 
 /** Returns the props that reach the native view. */
 function renderPreview(onError = jest.fn()) {

@@ -1,24 +1,25 @@
-import { screen } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
 import { Profiler } from 'react';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
+import { HeadingProvider } from '@/features/common/heading/heading-provider';
+import { LabelLayer } from '@/features/explore/label-layer';
+
 import { renderExplore } from './render-explore';
 import { LOCALITIES } from '../../../dev/localities';
-import { LabelLayer } from '../../../src/features/explore/label-layer';
-import { HeadingProvider } from '../../../src/features/heading/heading-provider';
-import { CUSTOM_SITE } from '../../data/sample-records';
 import { advanceTime } from '../../support/app-lifecycle';
-import { pressControl, settleApp } from '../../support/render-app';
+import { pressControl, flushAppUpdates } from '../../support/render-app';
 import { renderWithSensors } from '../../support/render-with-sensors';
+import { CUSTOM_SITE } from '../../support/sample-records';
 import { renderWithSavedSites } from '../../support/saved-sites';
 import { getRowLabels } from '../../support/screen-queries';
-import { bundledSiteIndex } from '../../support/site-indexes';
+import { fixtureSiteIndex } from '../../support/site-indexes';
 
 describe('position', () => {
   const FRAME = { width: 400, height: 533 };
 
   async function renderLabel(bearingDeg, trueHeadingDeg, onRender = jest.fn()) {
-    const [site] = bundledSiteIndex.sites;
+    const [site] = fixtureSiteIndex.sites;
     const groups = [{ site, masts: [site], bearingDeg, distanceKm: 10, isBestForTv: false }];
     const app = await renderWithSensors(
       () => (
@@ -30,7 +31,7 @@ describe('position', () => {
       ),
       { trueHeadingDeg },
     );
-    await settleApp();
+    await flushAppUpdates();
     return app;
   }
 
@@ -58,7 +59,7 @@ describe('position', () => {
       await setSimulatorState({ trueHeadingDeg: 90 + 0.3 * sampleIndex });
       await advanceTime(17);
     }
-    await settleApp();
+    await flushAppUpdates();
     expect(getLabelCentrePercent()).toBeCloseTo(25, 0);
     expect(onRender).not.toHaveBeenCalled();
   });
@@ -67,13 +68,13 @@ describe('position', () => {
 describe('tapping', () => {
   test('a label opens Site Detail', async () => {
     await renderExplore();
-    await pressControl('Selby, 13.5 km, Digital TV');
+    await pressControl('Selby, 13.5 km, TV');
     expect(screen.getByRole('heading', { name: 'Selby' })).toBeVisible();
   });
 
   test('a shared label lists its masts', async () => {
     await renderExplore();
-    await pressControl(/^Mount Dandenong and 2 other masts, 21.7 km, .*Best for TV$/);
+    await pressControl(/^Mount Dandenong and 2 other sites, 21.7 km, .*Best for TV$/);
     expect(getRowLabels()).toHaveLength(3);
   });
 
@@ -82,7 +83,7 @@ describe('tapping', () => {
     ['right', 270],
   ])('the %s chevron lists the sites beyond that edge', async (side, trueHeadingDeg) => {
     await renderExplore({ simulatorState: { trueHeadingDeg } });
-    await pressControl(`7 sites to your ${side}`);
+    await pressControl(new RegExp(`^7 sites to your ${side}`));
     expect(getRowLabels()).toHaveLength(7);
   });
 
@@ -112,7 +113,7 @@ describe('filters', () => {
     expect(screen.getByText('Kallista')).toBeVisible();
   });
 
-  test('the types and radius survive a restart', async () => {
+  test('the types and radius persist across a restart', async () => {
     const { restartApp } = await renderExplore();
     await pressControl('AM', 'checkbox');
     await pressControl('100 km', 'radio');
@@ -120,6 +121,79 @@ describe('filters', () => {
     expect(screen.getByRole('checkbox', { name: 'AM' })).toBeChecked();
     expect(screen.getByRole('radio', { name: '100 km' })).toBeChecked();
   });
+});
+
+describe('the best TV site', () => {
+  const AT_ECHUCA = { position: LOCALITIES.Echuca, trueHeadingDeg: 203 };
+
+  test('is labelled beyond the radius', async () => {
+    await renderExplore({ simulatorState: AT_ECHUCA });
+    expect(
+      screen.getByRole('button', { name: /^Mount Alexander, 102\.\d km, .*Best for TV$/ }),
+    ).toBeVisible();
+  });
+
+  test.each([
+    ['left', 280],
+    ['right', 120],
+  ])('is marked at the %s edge when facing %i°', async (side, trueHeadingDeg) => {
+    await renderExplore({ simulatorState: { ...AT_ECHUCA, trueHeadingDeg } });
+    expect(
+      screen.getByRole('button', { name: `1 site to your ${side}, including the best TV site` }),
+    ).toBeVisible();
+  });
+
+  test('is the only marked row of a list', async () => {
+    await renderExplore({ simulatorState: { trueHeadingDeg: 90 } });
+    await pressControl(/^7 sites to your left/);
+    const markedRows = screen
+      .getAllByTestId('site-row')
+      .filter((row) => within(row).queryByText('Best for TV'));
+    expect(markedRows).toHaveLength(1);
+    expect(markedRows[0]).toHaveTextContent(/^Mount Dandenong.*21\.7 km/);
+  });
+});
+
+describe('a list with only FM selected', () => {
+  beforeEach(async () => {
+    await renderExplore({ preferences: { exploreTypes: ['FM'] } });
+    await pressControl(/^Mount Dandenong and/);
+  });
+
+  test('names no TV network', () => {
+    expect(getRowLabels().join()).not.toMatch(/Seven|Nine|Ten\b|networks/);
+  });
+
+  test('does not mark the best TV site', () => {
+    expect(getRowLabels().join()).not.toContain('Best for TV');
+  });
+});
+
+describe("a site at the user's own position", () => {
+  const selby = fixtureSiteIndex.sites.find(({ name }) => name === 'Selby');
+  const position = { latitude: selby.latitude, longitude: selby.longitude };
+
+  test('has no label', async () => {
+    await renderExplore({ simulatorState: { position } });
+    expect(screen.getByText('1 close by')).toBeVisible();
+    expect(screen.queryByText('Selby')).toBeNull();
+  });
+
+  test('is listed as too close', async () => {
+    await renderExplore({ simulatorState: { position } });
+    await pressControl('1 site too close to label');
+    expect(getRowLabels()).toEqual([expect.stringMatching(/^Selby/)]);
+  });
+});
+
+test.each(['FM', 'DAB'])('a site opened with only %s selected keeps that type', async (type) => {
+  await renderExplore({
+    simulatorState: { trueHeadingDeg: 90 },
+    preferences: { exploreTypes: [type] },
+  });
+  await pressControl(/to your left$/);
+  await pressControl(getRowLabels().find((label) => label.startsWith('Mount Dandenong')));
+  expect(screen).toHaveSearchParams({ id: expect.any(String), type });
 });
 
 test('the labels follow a new position', async () => {

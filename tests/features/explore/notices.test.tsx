@@ -1,9 +1,9 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { renderExplore } from './render-explore';
 import { LOCALITIES } from '../../../dev/localities';
 import { advanceTime } from '../../support/app-lifecycle';
-import { pressControl } from '../../support/render-app';
+import { flushAppUpdates, pressControl } from '../../support/render-app';
 import { getRowLabels } from '../../support/screen-queries';
 
 const NOTICE_DELAY_MS = 2500;
@@ -33,6 +33,23 @@ test.each([
   expect(screen.getByText('Selby')).toBeVisible();
 });
 
+test('a warning opens its remedy', async () => {
+  await renderExplore({ simulatorState: { compass: 'uncalibrated' } });
+  await advanceTime(NOTICE_DELAY_MS);
+  await pressControl('Calibrate compass');
+  expect(screen.getByText(/figure eight/)).toBeVisible();
+});
+
+test('with location denied, a chosen town is named and its labels are approximate', async () => {
+  await renderExplore({ simulatorState: { locationPermission: 'blocked' } });
+  await pressControl('Choose a town instead');
+  fireEvent.changeText(screen.getByRole('searchbox'), 'Echuca');
+  await flushAppUpdates();
+  await pressControl(/^Echuca,/);
+  expect(screen.getByText('Measured from Echuca')).toBeVisible();
+  expect(screen.getByText('Approximate direction')).toBeVisible();
+});
+
 test('laying the phone flat replaces the labels with an instruction', async () => {
   const { setSimulatorState } = await renderExplore();
   await setSimulatorState({ pitchDeg: 0 });
@@ -56,8 +73,17 @@ describe('with nothing in range', () => {
     expect(screen.getByText('Mount Dandenong')).toBeVisible();
   });
 
-  test('Arrow is offered for a site beyond every radius', async () => {
+  test('an Unlikely TV site is not suggested', async () => {
     await renderExplore({ simulatorState: { position: LOCALITIES.Nullarbor } });
+    expect(screen.getByText('No TV transmitter in range')).toBeVisible();
+    expect(screen.queryByText('Point to site')).toBeNull();
+  });
+
+  test('Arrow is offered for a radio site beyond every radius', async () => {
+    await renderExplore({
+      simulatorState: { position: LOCALITIES.Nullarbor },
+      preferences: { exploreTypes: [] },
+    });
     await pressControl('Point to site');
     expect(screen).toHavePathname('/arrow');
   });

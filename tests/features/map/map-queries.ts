@@ -12,3 +12,8 @@ export function getMarkerOffset(label) {
   // Adding 0 turns −0 into 0.
   return { x: Math.round(translateX) + 0, y: Math.round(translateY) + 0 };
 }
+
+/** "TV at Halls Gap: Mount William, Fair estimate" */
+export function getTvChipLabel() {
+  return screen.getByLabelText(/^TV at /).props.accessibilityLabel;
+}

@@ -1,18 +1,24 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
-import {
-  listLicenceFields,
-  listSignalFields,
-} from '../../../src/features/site-detail/transmitter-fields';
-import { pressControl, renderApp } from '../../support/render-app';
+import { listLicenceFields, listSignalFields } from '@/features/site-detail/transmitter-fields';
+
+import { flushAppUpdates, pressControl, renderApp, typeText } from '../../support/render-app';
 import { getRowLabels } from '../../support/screen-queries';
-import { bundledSiteIndex } from '../../support/site-indexes';
+import { fixtureSiteIndex } from '../../support/site-indexes';
 
 function renderMountLofty() {
   return renderApp({
     route: '/site/acma-23139',
-    simulatorState: { position: { latitude: -34.929, longitude: 138.601 } },
+    simulatorState: { position: ADELAIDE },
   });
+}
+
+const ADELAIDE = { latitude: -34.929, longitude: 138.601 };
+const CURRIE = { latitude: -39.93, longitude: 143.85 };
+
+async function pressFirstRow(name) {
+  fireEvent.press(screen.getAllByRole('button', { name })[0]);
+  await flushAppUpdates();
 }
 
 describe('Site Detail', () => {
@@ -22,44 +28,83 @@ describe('Site Detail', () => {
     expect(screen.getByLabelText('Serves: Selby')).toBeVisible();
   });
 
-  test('transmitters are grouped by type and led by network or call sign', async () => {
+  test('transmitters are grouped by type, with the networks in order', async () => {
     await renderMountLofty();
     const titles = screen.getAllByText(/ · [\d.]+ MHz$/).map((text) => text.props.children);
     expect(titles.slice(0, 5)).toEqual([
-      'SBS · 184.5 MHz',
-      '10 · 219.5 MHz',
       'ABC · 226.5 MHz',
+      'SBS · 184.5 MHz',
+      'Ten · 219.5 MHz',
       'CTS33 · 564.5 MHz',
-      expect.stringMatching(/^5\w+ · \d\d\.\d MHz$/),
+      'Nova · 91.9 MHz',
     ]);
   });
 
   test('a TV site shows its grade', async () => {
     await renderMountLofty();
-    expect(screen.getByText('Strong (estimate)')).toBeVisible();
+    expect(screen.getByText(/^Strong estimate/)).toBeVisible();
   });
 
-  test('a radio site has no grade', async () => {
-    await renderApp({ route: '/site/acma-23234' });
+  test('FM has a terrain profile and no grade', async () => {
+    await renderMountLofty();
+    await pressControl('FM', 'radio');
+    expect(screen.getByLabelText(/^Terrain profile to Mount Lofty/)).toBeVisible();
     expect(screen.queryByText(/estimate/)).toBeNull();
   });
 
-  test('it lists the neighbouring masts', async () => {
+  test('a station is listed with its call sign, and its power in kW', async () => {
+    await renderMountLofty();
+    expect(screen.getByLabelText(/^triple j · 105.5 MHz · 5JJJ · .* · 32 kW$/)).toBeVisible();
+  });
+
+  test('the station that a search matched is highlighted', async () => {
+    await renderApp({ simulatorState: { position: ADELAIDE } });
+    await typeText('Search sites', 'triple j');
+    await pressFirstRow(/^Mount Lofty, /);
+    expect(screen.getByLabelText(/Selected$/)).toHaveTextContent(/^triple j · 105.5 MHz/);
+  });
+
+  test('a licence that expired after the edition "may have been renewed", once', async () => {
+    await renderApp({
+      route: '/site/acma-10022408',
+      simulatorState: { clockOffsetMs: Date.parse('2028-01-15') - Date.parse('2027-01-07') },
+    });
+    expect(screen.getAllByText(/May have been renewed/)).toHaveLength(1);
+    expect(screen.queryByText(/ended/)).toBeNull();
+  });
+
+  test.each([
+    ['FM', ADELAIDE, /^Mount Lofty, .*TV/, 'FM'],
+    ['DAB', ADELAIDE, /^Mount Lofty, .*TV/, 'DAB'],
+    ['TEMPORARY', CURRIE, /^Currie, .*TV/, 'FM'],
+  ])(
+    'the %s chip decides the type that Arrow opens on',
+    async (chip, position, rowName, expectedType) => {
+      await renderApp({ simulatorState: { position }, preferences: { listTypes: [chip] } });
+      await pressFirstRow(rowName);
+      await pressControl('Point to site');
+      expect(screen.getSearchParams().type).toBe(expectedType);
+    },
+  );
+
+  test('a neighbouring site opens on the selected type', async () => {
+    await renderMountLofty();
+    await pressControl('FM', 'radio');
+    await pressFirstRow(/^Mount Lofty, .*TV.* and FM/);
+    expect(screen).not.toHavePathname('/site/acma-23139');
+    expect(screen.getByRole('radio', { name: 'FM' })).toBeChecked();
+  });
+
+  test('it lists the neighbouring sites', async () => {
     await renderMountLofty();
     expect(getRowLabels()).toEqual(Array(3).fill(expect.stringMatching(/^Mount Lofty/)));
   });
 
-  test('Back from a neighbouring mast returns to the first site', async () => {
+  test('Back from a neighbouring site returns to the first site', async () => {
     await renderMountLofty();
-    await pressControl(/TXA NWS Site/);
+    await pressFirstRow(/^Mount Lofty, /);
     await pressControl('Back');
     expect(screen).toHavePathname('/site/acma-23139');
-  });
-
-  test('"Point to site" opens Arrow', async () => {
-    await renderMountLofty();
-    await pressControl('Point to site');
-    expect(screen).toHavePathnameWithParams('/arrow?siteId=acma-23139');
   });
 
   test('an unknown site leads back to Nearby', async () => {
@@ -91,8 +136,8 @@ describe('Transmitter Detail', () => {
     expect(screen.getByLabelText('Licence area: not listed')).toHaveTextContent(/—$/);
   });
 
-  test('no field of any bundled transmitter shows a regulator code', () => {
-    const values = bundledSiteIndex.sites
+  test('no field of any transmitter shows a regulator code', () => {
+    const values = fixtureSiteIndex.sites
       .flatMap((site) => site.transmitters)
       .flatMap((transmitter) => [
         ...listSignalFields(transmitter),

@@ -8,15 +8,16 @@ import {
   renderEditor,
 } from './editor-harness';
 import { LOCALITIES } from '../../../dev/localities';
+import { listAnnouncements } from '../../support/announcements';
 import { advanceTime } from '../../support/app-lifecycle';
-import { pressControl, settleApp, typeText } from '../../support/render-app';
+import { pressControl, flushAppUpdates, typeText } from '../../support/render-app';
 
 async function typeKeyByKey(label, text) {
   for (const character of text) {
     const field = screen.getByLabelText(label);
     fireEvent.changeText(field, field.props.value + character);
   }
-  await settleApp();
+  await flushAppUpdates();
 }
 
 describe('route parameters', () => {
@@ -38,12 +39,18 @@ describe('a pair', () => {
     expect(getCoordinateTexts()).toEqual(['-34.5', '151.25']);
   });
 
+  test('in a pasted map link fills both fields', async () => {
+    await renderEditor();
+    await typeText('Latitude', 'https://www.google.com/maps/@-36.73,146.96,15z');
+    expect(getCoordinateTexts()).toEqual(['-36.73', '146.96']);
+  });
+
   test('typed key by key is split only when the field loses focus', async () => {
     await renderEditor();
     await typeKeyByKey('Latitude', '-34.5, 151.25');
     expect(getCoordinateTexts()).toEqual(['-34.5, 151.25', '']);
     fireEvent(screen.getByLabelText('Latitude'), 'blur');
-    await settleApp();
+    await flushAppUpdates();
     expect(getCoordinateTexts()).toEqual(['-34.5', '151.25']);
   });
 
@@ -57,10 +64,17 @@ describe('a pair', () => {
 });
 
 describe('outside Australia', () => {
-  test('Norfolk Island has a warning and can be saved', async () => {
+  const NORFOLK_ISLAND = { Latitude: '-29.03', Longitude: '167.95' };
+
+  test('Norfolk Island has a warning, which is announced', async () => {
+    await renderEditor();
+    await fillValidSite(NORFOLK_ISLAND);
+    expect(listAnnouncements()).toEqual([expect.stringContaining('You can still save it')]);
+  });
+
+  test('Norfolk Island can be saved', async () => {
     const { database } = await renderEditor();
-    await fillValidSite({ Latitude: '-29.03', Longitude: '167.95' });
-    expect(screen.getByText(/You can still save it/)).toBeVisible();
+    await fillValidSite(NORFOLK_ISLAND);
     await pressControl('Save');
     expect(await readCustomSites(database)).toMatchObject([{ longitude: 167.95 }]);
   });
@@ -76,6 +90,29 @@ describe('outside Australia', () => {
     await renderEditor();
     await fillValidSite({ Latitude: '51.5' });
     expect(screen.queryByRole('button', { name: /^Change to/ })).toBeNull();
+  });
+});
+
+describe('Save with a latitude that lacks its minus sign', () => {
+  let database;
+
+  beforeEach(async () => {
+    ({ database } = await renderEditor());
+    await fillValidSite({ Latitude: '38.0', Longitude: '145.3' });
+    await pressControl('Save');
+  });
+
+  test('stores nothing if the question is closed', async () => {
+    await pressControl('Close');
+    expect(await readCustomSites(database)).toEqual([]);
+  });
+
+  test.each([
+    ['Yes, save as -38', -38],
+    ['No, save as typed', 38],
+  ])('after "%s" stores %d', async (answer, latitude) => {
+    await pressControl(answer);
+    expect(await readCustomSites(database)).toMatchObject([{ latitude }]);
   });
 });
 
@@ -95,7 +132,7 @@ describe('Use my location', () => {
     },
   );
 
-  test('an approximate fix says how far out it could be', async () => {
+  test('an approximate fix shows its accuracy', async () => {
     await requestLocation({ positionAccuracyM: 2000 });
     expect(screen.getByText(/only approximate: it could be 2\.0 km out/)).toBeVisible();
   });
@@ -106,7 +143,7 @@ describe('Use my location', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
-  test('with location off, it says so and leads to the settings', async () => {
+  test('with location blocked, the warning opens the system settings', async () => {
     const { simulator } = await requestLocation({ locationPermission: 'blocked' });
     expect(screen.getByText(/^Location is off/)).toBeVisible();
     await pressControl('Turn on location');

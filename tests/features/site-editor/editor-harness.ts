@@ -1,17 +1,18 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { LOCALITIES } from '../../../dev/localities';
-import { CURRENT_DATASET, CUSTOM_SITE } from '../../data/sample-records';
-import { readDatabaseSnapshot } from '../../data/store-harness';
-import { pressControl, renderApp, settleApp } from '../../support/render-app';
+import { stubBundledDataset } from '../../../dev/stub-bundled-dataset';
+import { pressControl, renderApp, flushAppUpdates } from '../../support/render-app';
+import { CURRENT_DATASET, CUSTOM_SITE } from '../../support/sample-records';
 import { renderWithSavedSites } from '../../support/saved-sites';
+import { readDatabaseSnapshot } from '../../support/store-harness';
 
 /** Opens the editor in Sydney, over the ten sites of `CURRENT_DATASET`. */
 export function renderEditor({ query = '', simulatorState = {}, dependencies = {} } = {}) {
   return renderApp({
     route: `/site-editor${query}`,
     simulatorState: { position: LOCALITIES.Sydney, ...simulatorState },
-    dependencies: { loadBundledDataset: () => CURRENT_DATASET, ...dependencies },
+    dependencies: { bundledDataset: stubBundledDataset(CURRENT_DATASET), ...dependencies },
   });
 }
 
@@ -25,7 +26,7 @@ export async function fillFields(textByLabel) {
   for (const [label, text] of Object.entries(textByLabel)) {
     fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text);
   }
-  await settleApp();
+  await flushAppUpdates();
 }
 
 export async function fillValidSite(overrides = {}) {

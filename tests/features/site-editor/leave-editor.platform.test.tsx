@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 
 import { fillValidSite, readCustomSites, renderEditor } from './editor-harness';
-import { pressControl, settleApp, typeText } from '../../support/render-app';
+import { pressControl, flushAppUpdates, typeText } from '../../support/render-app';
 
 const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
 
@@ -23,13 +23,13 @@ test('the system back gesture asks before it discards changes', async () => {
   await renderEditor();
   await typeText('Name', 'Hill');
   Platform.select({ ios: swipeIosBack, android: pressAndroidBack })();
-  await settleApp();
+  await flushAppUpdates();
   expect(screen).toHavePathname('/site-editor');
   await pressControl('Discard changes');
   expect(screen).toHavePathname('/');
 });
 
-test('Cancel closes an untouched form without a question', async () => {
+test('Cancel closes an unmodified form without confirmation', async () => {
   await renderEditor({ query: '?latitude=-34&longitude=151' });
   await pressControl('Cancel');
   expect(screen).toHavePathname('/');
@@ -51,7 +51,7 @@ test('"Discard changes" saves nothing', async () => {
   expect(await readCustomSites(database)).toEqual([]);
 });
 
-test('Save closes the editor without a question', async () => {
+test('Save closes the editor without confirmation', async () => {
   await renderEditor();
   await fillValidSite();
   await pressControl('Save');

@@ -1,9 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
 import { readCustomSites, renderEditor, renderStoredSite } from './editor-harness';
-import { CUSTOM_SITE, RETAINED_SITE } from '../../data/sample-records';
-import { injectFailure, readDatabaseSnapshot } from '../../data/store-harness';
 import { pressControl, typeText } from '../../support/render-app';
+import { CUSTOM_SITE, RETAINED_SITE } from '../../support/sample-records';
+import { injectFailure, readDatabaseSnapshot } from '../../support/store-harness';
 
 describe('editing', () => {
   test('a change appears on Site Detail', async () => {
@@ -12,7 +12,7 @@ describe('editing', () => {
     await typeText('Frequency', '101.1');
     await pressControl('Save');
     expect(screen).toHavePathname(`/site/${CUSTOM_SITE.id}`);
-    expect(screen.getByText(/101\.1 MHz/)).toBeVisible();
+    expect(screen.getByRole('button', { name: /101\.1 MHz/ })).toBeVisible();
   });
 
   test('a renamed site keeps its id and its favourite', async () => {

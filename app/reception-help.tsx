@@ -1,0 +1,1 @@
+export { ReceptionHelpScreen as default } from '@/features/arrow/help/reception-help-screen';

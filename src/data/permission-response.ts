@@ -1,9 +1,0 @@
-import type { PermissionResponse } from 'expo';
-
-import type { PermissionState } from '../domain/device';
-
-export function convertPermissionResponse(response: PermissionResponse): PermissionState {
-  if (response.granted) return 'granted';
-  if (response.status === 'undetermined') return 'undetermined';
-  return response.canAskAgain ? 'denied' : 'blocked';
-}
