@@ -99,6 +99,11 @@ const tvScenes: Scene[] = [
     expectedText: 'Brisbane channels',
   },
   {
+    name: 'arrow-setup-two-rows',
+    simulatorState: { position: { latitude: -34.1855, longitude: 142.1625 } },
+    expectedText: 'No picture?',
+  },
+  {
     name: 'arrow-setup-try-both',
     simulatorState: { position: { latitude: -42.08, longitude: 145.555 } },
     expectedText: 'flat, then upright',

@@ -4,6 +4,7 @@ import { openApp, openShell } from '../support/browser';
 import { waitUntilPassing } from '../support/wait-until-passing';
 
 const LIGHTNING_RIDGE = { latitude: -29.428, longitude: 147.979 };
+const MILDURA = { latitude: -34.1855, longitude: 142.1625 };
 const SURFERS_PARADISE = { latitude: -28.0, longitude: 153.42 };
 
 function createEveningState() {
@@ -29,11 +30,14 @@ test.each([
   ['Berwick, with several types', LOCALITIES.Berwick],
   ['Lightning Ridge, with a mounting mismatch', LIGHTNING_RIDGE],
   ['Surfers Paradise, with two regions', SURFERS_PARADISE],
+  ['Mildura, with two rows of channels', MILDURA],
 ])('"No picture?" is above the home indicator at 390×844 in %s', async (_, position) => {
   const page = await openBestTvArrow({ simulatorState: { position } });
-  expect(
-    await getBottomEdge(page.getByRole('button', { name: 'No picture?' })),
-  ).toBeLessThanOrEqual(STANDARD_PHONE.height - STANDARD_PHONE.insets.bottom);
+  await waitUntilPassing(async () => {
+    expect(
+      await getBottomEdge(page.getByRole('button', { name: 'No picture?' })),
+    ).toBeLessThanOrEqual(STANDARD_PHONE.height - STANDARD_PHONE.insets.bottom);
+  });
 });
 
 test('a warning with a remedy does not move "No picture?" at 390×844', async () => {

@@ -23,7 +23,7 @@ import { BearingSummary } from './bearing-summary';
 import { DialPanel } from './dial-panel';
 import { ExpandedArrow } from './expanded-arrow';
 import { SignalRow } from './signal-row';
-import { TargetActions } from './target-actions';
+import { ReceptionHelpButton, TargetActions } from './target-actions';
 import { selectStation, type ArrowTarget } from './use-arrow-target';
 import { useGuidance, type Guidance } from './use-guidance';
 import { WakeLockArea } from './wake-lock-area';
@@ -42,9 +42,24 @@ function NormalContent({
 }: NormalContentProps): ReactNode {
   const planningOrigin = useOrigin();
   const licenceWarning = useLicenceWarning(getTransmittersOfType(site, type));
+  const footer = (
+    <View style={styles.footer}>
+      <SiteLicenceWarningContext value={licenceWarning}>
+        <SetupCard
+          site={site}
+          type={type}
+          transmitterId={transmitterId}
+          origin={origin}
+          onSelectStation={selectStation}
+        />
+      </SiteLicenceWarningContext>
+      {origin && <SignalRow site={site} type={type} origin={origin} />}
+      <ReceptionHelpButton site={site} type={type} transmitterId={transmitterId} />
+    </View>
+  );
   return (
     <View style={styles.content}>
-      <DialPanel guidance={guidance}>
+      <DialPanel guidance={guidance} footer={footer}>
         <View style={styles.content}>
           {origin && <BearingSummary origin={origin} destination={site} />}
           {isChosenOrigin(origin) && <OriginNotice origin={origin} />}
@@ -60,16 +75,6 @@ function NormalContent({
           )}
         </View>
       </DialPanel>
-      <SiteLicenceWarningContext value={licenceWarning}>
-        <SetupCard
-          site={site}
-          type={type}
-          transmitterId={transmitterId}
-          origin={origin}
-          onSelectStation={selectStation}
-        />
-      </SiteLicenceWarningContext>
-      {origin && <SignalRow site={site} type={type} origin={origin} />}
       <TargetActions site={site} type={type} transmitterId={transmitterId} />
     </View>
   );
@@ -110,4 +115,4 @@ export function ArrowGuidance({ onOpenPicker, ...target }: ArrowGuidanceProps): 
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: 8 } });
+const styles = StyleSheet.create({ content: { gap: 8 }, footer: { gap: 8, paddingTop: 8 } });

@@ -1,7 +1,10 @@
-import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Dial } from './dial/dial';
+import { STACK_HEADER_HEIGHT } from '@/features/common/ui/layout/headers';
+
+import { Dial, MIN_DIAL_SIZE } from './dial/dial';
 import { GuidanceHeadline } from './guidance-headline';
 import { GuidanceLine } from './guidance-line';
 import type { Guidance } from './use-guidance';
@@ -17,18 +20,37 @@ interface DialPanelProps {
   guidance: Guidance;
   /** Rendered below the dial. */
   children: ReactNode;
+  /** Rendered last. The dial shrinks if that brings the whole `footer` into view. */
+  footer: ReactNode;
 }
 
-/** A warning takes its height from the dial, so the content below this panel does not move. */
-export function DialPanel({ guidance, children }: DialPanelProps): ReactNode {
+/** A warning takes its height from the dial, so `footer` does not move. */
+export function DialPanel({ guidance, children, footer }: DialPanelProps): ReactNode {
   const { width, height, fontScale } = useWindowDimensions();
-  const dialSize = Math.round(Math.min(width * DIAL_WIDTH_RATIO, height * DIAL_HEIGHT_RATIO));
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  function measureFooter({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // Pixel rounding changes the height of a view that moves, by less than a point.
+    if (Math.abs(layout.height - footerHeight) >= 1) setFooterHeight(layout.height);
+  }
+
+  const viewportHeight = height - insets.top - STACK_HEADER_HEIGHT - insets.bottom;
+  const fixedHeight = DIAL_MARGIN + TEXT_HEIGHT * fontScale;
+  const availableSize = viewportHeight - fixedHeight - footerHeight;
+  const preferredSize = Math.round(Math.min(width * DIAL_WIDTH_RATIO, height * DIAL_HEIGHT_RATIO));
+  const dialSize =
+    availableSize >= MIN_DIAL_SIZE ? Math.min(availableSize, preferredSize) : preferredSize;
+
   return (
-    <View style={{ minHeight: dialSize + DIAL_MARGIN + TEXT_HEIGHT * fontScale }}>
-      <GuidanceHeadline guidance={guidance} />
-      <GuidanceLine guidance={guidance} />
-      <Dial guidance={guidance} initialSize={dialSize} />
-      {children}
+    <View>
+      <View style={{ minHeight: dialSize + fixedHeight }}>
+        <GuidanceHeadline guidance={guidance} />
+        <GuidanceLine guidance={guidance} />
+        <Dial guidance={guidance} initialSize={dialSize} />
+        {children}
+      </View>
+      <View onLayout={measureFooter}>{footer}</View>
     </View>
   );
 }

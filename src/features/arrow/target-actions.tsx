@@ -14,18 +14,23 @@ import { CARD_RADIUS } from '@/features/common/ui/theme';
 import { getHelpTitle } from './help/help-text';
 import { selectType, type ArrowTarget } from './use-arrow-target';
 
-/** Reception help, the type selector, and the site's details and star. */
+export function ReceptionHelpButton({ site, type, transmitterId }: ArrowTarget): ReactNode {
+  return (
+    <Button
+      variant="secondary"
+      icon={LifeBuoy}
+      label={getHelpTitle(type)}
+      onPress={() => openReceptionHelp({ siteId: site.id, type, transmitterId })}
+      style={styles.helpButton}
+    />
+  );
+}
+
+/** The type selector, and the site's details and star. */
 export function TargetActions({ site, type, transmitterId }: ArrowTarget): ReactNode {
   const siteTarget = { siteId: site.id, type, transmitterId };
   return (
     <>
-      <Button
-        variant="secondary"
-        icon={LifeBuoy}
-        label={getHelpTitle(type)}
-        onPress={() => openReceptionHelp(siteTarget)}
-        style={styles.helpButton}
-      />
       {site.types.length > 1 && (
         <SegmentedControl
           label="Antenna type"

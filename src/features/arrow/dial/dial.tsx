@@ -14,7 +14,7 @@ import { AlignmentMark } from './alignment-mark';
 import { CompassRose, DIAL_VIEW_BOX } from './compass-rose';
 import { DialMarkers } from './dial-markers';
 
-const MIN_DIAL_SIZE = 188;
+export const MIN_DIAL_SIZE = 188;
 const ARROW_SIZE_RATIO = 0.68;
 /** From the rim to the arrow's tip, in points. It clears the cardinal letters. */
 const MIN_ARROW_INSET = 44;

@@ -7,6 +7,10 @@ import { IconButton } from '../controls/icon-button';
 import { Text } from '../text';
 import { SCREEN_PADDING, TOUCH_TARGET } from '../theme';
 
+const HEADER_PADDING = 4;
+/** In points, unless large text wraps the title. */
+export const STACK_HEADER_HEIGHT = TOUCH_TARGET + 2 * HEADER_PADDING;
+
 interface TabHeaderProps {
   title: string;
   action?: ReactNode;
@@ -50,7 +54,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    padding: 4,
+    padding: HEADER_PADDING,
   },
   tabHeader: { minHeight: 64, paddingTop: 12, paddingLeft: SCREEN_PADDING },
   tabTitle: { flexShrink: 0, marginRight: 'auto', paddingRight: 8 },
