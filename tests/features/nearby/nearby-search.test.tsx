@@ -129,7 +129,7 @@ describe('stations', () => {
   test('"ABC" with FM selected lists FM stations', async () => {
     await renderApp({ preferences: { listTypes: ['FM'] } });
     await typeText('Search sites', 'ABC');
-    expect(getRowLabels()[0]).toMatch(/ABC [\w ]+ · (8|9|10)\d\.\d MHz/);
+    expect(getRowLabels()[0]).toMatch(/ABC [\w ]+ · (8|9|10)\d\.\d\u00a0MHz/);
   });
 
   test('"ABC" with FM selected opens Arrow on FM', async () => {

@@ -32,11 +32,11 @@ describe('Site Detail', () => {
     await renderMountLofty();
     const titles = screen.getAllByText(/ · [\d.]+ MHz$/).map((text) => text.props.children);
     expect(titles.slice(0, 5)).toEqual([
-      'ABC · 226.5 MHz',
-      'SBS · 184.5 MHz',
-      'Ten · 219.5 MHz',
-      'CTS33 · 564.5 MHz',
-      'Nova · 91.9 MHz',
+      'ABC · 226.5\u00a0MHz',
+      'SBS · 184.5\u00a0MHz',
+      'Ten · 219.5\u00a0MHz',
+      'CTS33 · 564.5\u00a0MHz',
+      'Nova · 91.9\u00a0MHz',
     ]);
   });
 

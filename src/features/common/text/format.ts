@@ -68,13 +68,13 @@ export function formatDirection(bearingDeg: number): string {
   return getSectorName(DIRECTION_NAMES, bearingDeg);
 }
 
-/** "702 kHz", "88.0 MHz", "191.625 MHz" */
+/** "702 kHz", "88.0 MHz", "191.625 MHz" (with a no-break space) */
 export function formatFrequency({
   frequencyValue,
   frequencyUnit,
 }: Pick<Transmitter, 'frequencyValue' | 'frequencyUnit'>): string {
   const needsDecimal = frequencyUnit === 'MHz' && Number.isInteger(frequencyValue);
-  return `${needsDecimal ? frequencyValue.toFixed(1) : frequencyValue} ${frequencyUnit}`;
+  return `${needsDecimal ? frequencyValue.toFixed(1) : frequencyValue}\u00a0${frequencyUnit}`;
 }
 
 /** "250 W", "1.5 kW" (with a no-break space), or `null` for an unknown power. */

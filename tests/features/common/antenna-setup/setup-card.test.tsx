@@ -75,7 +75,7 @@ describe('radio', () => {
     const texts = screen
       .getAllByText(/^(triple j|[\d.]+ MHz|Mixed.*)$/)
       .map((text) => text.props.children);
-    expect(texts).toEqual(['triple j', '107.1 MHz', 'Mixed: either way works']);
+    expect(texts).toEqual(['triple j', '107.1\u00a0MHz', 'Mixed: either way works']);
   });
 
   test('another station can be selected', async () => {

@@ -32,7 +32,7 @@ test('a site without the selected type names all of its services', () => {
 });
 
 test('a service with no name is listed by frequency', () => {
-  expect(getSiteSubtitle(UNNAMED_STATION_SITE)).toBe('Ngurrawaana · 96.1 MHz');
+  expect(getSiteSubtitle(UNNAMED_STATION_SITE)).toBe('Ngurrawaana · 96.1\u00a0MHz');
 });
 
 test('the official name is the subtitle when a search matched it', () => {
@@ -47,9 +47,9 @@ test('every area is listed when a search matched one of them', () => {
 });
 
 test.each([
-  ['Ten · RF 11 · 219.5 MHz · 50\u00a0kW', MOUNT_LOFTY, 219.5],
-  ['triple j · 105.5 MHz · 32\u00a0kW', MOUNT_LOFTY, 105.5],
-  ['Temporary community station · 96.1 MHz · 100\u00a0W', UNNAMED_STATION_SITE, 96.1],
+  ['Ten · RF 11 · 219.5\u00a0MHz · 50\u00a0kW', MOUNT_LOFTY, 219.5],
+  ['triple j · 105.5\u00a0MHz · 32\u00a0kW', MOUNT_LOFTY, 105.5],
+  ['Temporary community station · 96.1\u00a0MHz · 100\u00a0W', UNNAMED_STATION_SITE, 96.1],
 ])('a matched transmitter reads "%s"', (expectedSubtitle, site, frequencyValue) => {
   expect(getTransmitterSubtitle(site, frequencyValue)).toBe(expectedSubtitle);
 });

@@ -27,9 +27,9 @@ test.each([
 });
 
 test.each([
-  [702, 'kHz', '702 kHz'],
-  [88, 'MHz', '88.0 MHz'],
-  [191.625, 'MHz', '191.625 MHz'],
+  [702, 'kHz', '702\u00a0kHz'],
+  [88, 'MHz', '88.0\u00a0MHz'],
+  [191.625, 'MHz', '191.625\u00a0MHz'],
 ])('frequency %d %s is %s', (frequencyValue, frequencyUnit, expectedText) => {
   expect(formatFrequency({ frequencyValue, frequencyUnit })).toBe(expectedText);
 });
