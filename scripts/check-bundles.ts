@@ -6,6 +6,7 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import { type BundleSummary, findBundleViolations } from './bundle-rules';
+import { METRO_WORKER_ARGUMENTS } from './metro-workers';
 
 const PLATFORMS = ['ios', 'android'] as const;
 
@@ -26,6 +27,7 @@ function exportBundles(outputDirectory: string): void {
       require.resolve('expo/bin/cli'),
       'export',
       ...platformArguments,
+      ...METRO_WORKER_ARGUMENTS,
       '--source-maps',
       '--output-dir',
       outputDirectory,

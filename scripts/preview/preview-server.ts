@@ -3,6 +3,8 @@ import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { METRO_WORKER_ARGUMENTS } from '../metro-workers';
+
 const STARTUP_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 250;
 
@@ -51,6 +53,7 @@ export async function startPreviewServer(): Promise<PreviewServer> {
       '--localhost',
       '--port',
       String(port),
+      ...METRO_WORKER_ARGUMENTS,
     ],
     {
       env: {
