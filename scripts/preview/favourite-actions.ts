@@ -1,5 +1,7 @@
 import type { Locator, Page } from 'playwright-core';
 
+import { waitForOnLayout } from './preview-page';
+
 const DRAG_STEP_COUNT = 12;
 const DRAG_STEP_SECONDS = 0.016;
 
@@ -23,16 +25,6 @@ export function getFavouriteRows(page: Page): Locator {
   return page.getByTestId('screen').filter({ has: heading }).getByTestId('site-row');
 }
 
-/**
- * A swipeable row ignores a drag that starts before `onLayout` has reported its width.
- * react-native-web calls `onLayout` from a timer, and Chromium runs input events ahead of timers.
- */
-export async function waitForOnLayout(row: Locator): Promise<void> {
-  // A trial tap waits for the frame that queues that timer, and timers run in order.
-  await row.tap({ trial: true });
-  await row.evaluate(() => new Promise((resolve) => setTimeout(resolve, 0)));
-}
-
 /** Drags a finger from near a favourite's right edge by `offsetX`. The returned function lifts it. */
 export async function dragFavourite(
   page: Page,
@@ -40,6 +32,7 @@ export async function dragFavourite(
   offsetX: number,
 ): Promise<() => Promise<unknown>> {
   const row = getFavouriteRows(page).filter({ hasText: siteName });
+  // A swipeable row ignores a drag that starts before `onLayout` has reported its width.
   await waitForOnLayout(row);
   const bounds = await row.boundingBox();
   if (!bounds) throw new Error(`The row for siteName "${siteName}" is not visible`);

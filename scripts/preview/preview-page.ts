@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { chromium, type Browser, type Page } from 'playwright-core';
+import { chromium, type Browser, type Locator, type Page } from 'playwright-core';
 
 import type { Preferences } from '@/domain/ports/preferences';
 
@@ -89,6 +89,13 @@ export async function createPreviewPage(
 
 export function waitForDatasetWrite(page: Page): Promise<void> {
   return page.evaluate(() => window.cooeeDatasetWrite);
+}
+
+/** react-native-web calls `onLayout` from a timer, and Chromium runs input events ahead of timers. */
+export async function waitForOnLayout(locator: Locator): Promise<void> {
+  // A trial tap waits for the frame that queues that timer, and timers run in order.
+  await locator.tap({ trial: true });
+  await locator.evaluate(() => new Promise((resolve) => setTimeout(resolve, 0)));
 }
 
 export async function openPreviewPage(

@@ -1,5 +1,10 @@
 import { LOCALITIES } from '../../dev/localities';
-import { setSimulatorState, SMALL_PHONE, STANDARD_PHONE } from '../../scripts/preview/preview-page';
+import {
+  setSimulatorState,
+  SMALL_PHONE,
+  STANDARD_PHONE,
+  waitForOnLayout,
+} from '../../scripts/preview/preview-page';
 import { openApp, openShell } from '../support/browser';
 import { waitUntilPassing } from '../support/wait-until-passing';
 
@@ -18,6 +23,7 @@ async function openBestTvArrow(options) {
   const page = await openApp(options);
   await page.getByRole('button', { name: 'Best for TV' }).tap();
   await page.getByText(/^Turn (left|right)/).waitFor();
+  await waitForOnLayout(page.getByRole('button', { name: 'Expand' }));
   return page;
 }
 
@@ -33,11 +39,10 @@ test.each([
   ['Mildura, with two rows of channels', MILDURA],
 ])('"No picture?" is above the home indicator at 390×844 in %s', async (_, position) => {
   const page = await openBestTvArrow({ simulatorState: { position } });
-  await waitUntilPassing(async () => {
-    expect(
-      await getBottomEdge(page.getByRole('button', { name: 'No picture?' })),
-    ).toBeLessThanOrEqual(STANDARD_PHONE.height - STANDARD_PHONE.insets.bottom);
-  });
+  const helpButton = page.getByRole('button', { name: 'No picture?' });
+  expect(await getBottomEdge(helpButton)).toBeLessThanOrEqual(
+    STANDARD_PHONE.height - STANDARD_PHONE.insets.bottom,
+  );
 });
 
 test('a warning with a remedy does not move "No picture?" at 390×844', async () => {
@@ -47,6 +52,15 @@ test('a warning with a remedy does not move "No picture?" at 390×844', async ()
   await setSimulatorState(page, { positionAccuracyM: 3000 });
   await page.getByRole('button', { name: 'Open settings' }).waitFor();
   expect(await getBottomEdge(helpButton)).toBe(expectedBottomEdge);
+});
+
+test('opening the channel table does not move its button at 390×844', async () => {
+  const page = await openBestTvArrow({ simulatorState: { position: MILDURA } });
+  const tableButton = page.getByRole('button', { name: 'All channels' });
+  const expectedBottomEdge = await getBottomEdge(tableButton);
+  await tableButton.tap();
+  await waitForOnLayout(tableButton);
+  expect(await getBottomEdge(tableButton)).toBe(expectedBottomEdge);
 });
 
 test('a mounting mismatch is in view with its instruction at 320×568', async () => {

@@ -2,9 +2,8 @@ import {
   addFavourites,
   dragFavourite,
   getFavouriteRows,
-  waitForOnLayout,
 } from '../../scripts/preview/favourite-actions';
-import { STANDARD_PHONE } from '../../scripts/preview/preview-page';
+import { STANDARD_PHONE, waitForOnLayout } from '../../scripts/preview/preview-page';
 import { openApp } from '../support/browser';
 
 /** Sorted by neither name nor distance. */

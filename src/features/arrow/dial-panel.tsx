@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { STACK_HEADER_HEIGHT } from '@/features/common/ui/layout/headers';
@@ -24,16 +24,17 @@ interface DialPanelProps {
   footer: ReactNode;
 }
 
-/** A warning takes its height from the dial, so `footer` does not move. */
+/** A warning takes its height from the dial, and moves `footer` only at `MIN_DIAL_SIZE`. */
 export function DialPanel({ guidance, children, footer }: DialPanelProps): ReactNode {
   const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const footerRef = useRef<View>(null);
   const [footerHeight, setFooterHeight] = useState(0);
 
-  function measureFooter({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // Pixel rounding changes the height of a view that moves, by less than a point.
-    if (Math.abs(layout.height - footerHeight) >= 1) setFooterHeight(layout.height);
-  }
+  // Measured only on mount, so that expanding part of `footer` does not move the pressed control.
+  useLayoutEffect(() => {
+    footerRef.current?.measure((_x, _y, _width, measuredHeight) => setFooterHeight(measuredHeight));
+  }, []);
 
   const viewportHeight = height - insets.top - STACK_HEADER_HEIGHT - insets.bottom;
   const fixedHeight = DIAL_MARGIN + TEXT_HEIGHT * fontScale;
@@ -47,10 +48,10 @@ export function DialPanel({ guidance, children, footer }: DialPanelProps): React
       <View style={{ minHeight: dialSize + fixedHeight }}>
         <GuidanceHeadline guidance={guidance} />
         <GuidanceLine guidance={guidance} />
-        <Dial guidance={guidance} initialSize={dialSize} />
+        <Dial key={dialSize} guidance={guidance} initialSize={dialSize} />
         {children}
       </View>
-      <View onLayout={measureFooter}>{footer}</View>
+      <View ref={footerRef}>{footer}</View>
     </View>
   );
 }
